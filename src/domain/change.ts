@@ -89,8 +89,9 @@ export type AuthoredChange = Change & { authorId: string; serverUpdatedAt: strin
 /** A row of the server's change log. */
 export type LoggedChange = AuthoredChange & { serverUpdatedAt: string };
 
-export function getChangeEventId(change: Change): string {
-  return change.entity === 'action' ? change.payload.eventId : change.entityId;
+/** Also defined for an entity or operation that a newer server added. */
+export function getChangeEventId({ entityId, payload }: Pick<Change, 'entityId' | 'payload'>): string {
+  return (payload as Partial<ActionPayload> | undefined)?.eventId ?? entityId;
 }
 
 export function isEventCreate<T extends Change>(
@@ -115,4 +116,15 @@ export function diffMergeGroups(initial: EventFields, edited: EventFields): Part
       group.some(name => JSON.stringify(initial[name]) !== JSON.stringify(edited[name])),
     ).flatMap(group => group.map(name => [name, edited[name]])),
   );
+}
+
+export function groupChangesByEvent<T extends Change>(changes: readonly T[]): Map<string, T[]> {
+  const changesByEvent = new Map<string, T[]>();
+  for (const change of changes) {
+    const eventId = getChangeEventId(change);
+    const group = changesByEvent.get(eventId);
+    if (group) group.push(change);
+    else changesByEvent.set(eventId, [change]);
+  }
+  return changesByEvent;
 }

@@ -43,3 +43,8 @@ export function parseIntegerInput(input: string): number | null {
   // Adding zero converts -0 to 0.
   return Number.isSafeInteger(value) ? value + 0 : null;
 }
+
+/** Keeps the digits of a typed or pasted code: `123 456` and `123-456` give `123456`. */
+export function normalizeSignInCode(input: string): string {
+  return normalizeNumerals(input).replace(/\D/g, '');
+}

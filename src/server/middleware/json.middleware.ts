@@ -1,0 +1,34 @@
+import { ApiError } from '@reliefmark/domain';
+import express, { type RequestHandler } from 'express';
+
+const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const MAX_NESTING_DEPTH = 32;
+const MAX_CONTAINER_COUNT = 100_000;
+
+const [QUOTE, BACKSLASH, OPEN_BRACE, CLOSE_BRACE, OPEN_BRACKET, CLOSE_BRACKET] = Buffer.from('"\\{}[]');
+
+/** Refuses, before `JSON.parse` allocates them, structures that no valid request has. */
+function checkJsonStructure(bytes: Buffer): void {
+  let depth = 0;
+  let containerCount = 0;
+  let isInString = false;
+  for (let index = 0; index < bytes.length; index += 1) {
+    const byte = bytes[index];
+    if (byte === QUOTE) isInString = !isInString;
+    else if (isInString) index += byte === BACKSLASH ? 1 : 0;
+    else if (byte === CLOSE_BRACE || byte === CLOSE_BRACKET) depth -= 1;
+    else if (byte === OPEN_BRACE || byte === OPEN_BRACKET) {
+      if ((depth += 1) > MAX_NESTING_DEPTH) {
+        throw new ApiError('invalid_request', `JSON nesting depth must be at most ${MAX_NESTING_DEPTH}`);
+      }
+      if ((containerCount += 1) > MAX_CONTAINER_COUNT) {
+        throw new ApiError('payload_too_large', `JSON must have at most ${MAX_CONTAINER_COUNT} objects and arrays`);
+      }
+    }
+  }
+}
+
+/** `maxBytes` applies after decompression. */
+export function parseJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES): RequestHandler {
+  return express.json({ limit: maxBytes, verify: (_request, _response, bytes) => checkJsonStructure(bytes) });
+}

@@ -1,0 +1,119 @@
+import { fileURLToPath } from 'node:url';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
+import { migrate } from 'drizzle-orm/mysql2/migrator';
+import { createPool, type Pool } from 'mysql2/promise';
+import { StartupError } from '../config';
+
+/** The pool or an open transaction. */
+export type QueryExecutor = MySql2Database;
+export type Database = MySql2Database & { $client: Pool };
+
+// `models/` and the bundle's `dist/` are both siblings of `migrations/`.
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+const MIGRATION_LOCK_TIMEOUT_SECONDS = 600;
+const POOL_SIZE = 16;
+
+const TRANSIENT_ERROR_CODES = new Set([
+  'ER_CON_COUNT_ERROR',
+  'ER_CONNECTION_KILLED',
+  'ER_LOCK_DEADLOCK',
+  'ER_LOCK_WAIT_TIMEOUT',
+  'ER_QUERY_INTERRUPTED',
+  'ER_SERVER_SHUTDOWN',
+]);
+
+interface DriverError {
+  code?: string;
+  sqlState?: string;
+  fatal?: boolean;
+}
+
+function getDriverError(error: unknown): DriverError {
+  return (error instanceof DrizzleQueryError ? error.cause : error) ?? {};
+}
+
+/** True when the same request can succeed later: a lost connection, a deadlock or a shutdown. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  const { code = '', sqlState = '', fatal } = getDriverError(error);
+  return fatal === true || /^(08|70)/.test(sqlState) || TRANSIENT_ERROR_CODES.has(code);
+}
+
+/** True for SQLSTATE classes 22, 23 and 45: the values of a row caused the failure. */
+export function isRowDataError(error: unknown): boolean {
+  return /^(22|23|45)/.test(getDriverError(error).sqlState ?? '');
+}
+
+export function isDuplicateKeyError(error: unknown): boolean {
+  return getDriverError(error).code === 'ER_DUP_ENTRY';
+}
+
+/**
+ * Runs `operation` in a transaction. Drizzle's own `transaction()` leaks its pool connection when
+ * BEGIN fails, and replaces the original error when ROLLBACK fails.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: QueryExecutor) => Promise<Result>,
+): Promise<Result> {
+  const connection = await database.$client.getConnection();
+  try {
+    await connection.beginTransaction();
+    const result = await operation(drizzle({ client: connection, casing: 'snake_case' }));
+    await connection.commit();
+    return result;
+  } catch (error) {
+    await connection.rollback().catch(() => connection.destroy());
+    throw error;
+  } finally {
+    connection.release();
+  }
+}
+
+async function migrateDatabase(pool: Pool): Promise<void> {
+  const connection = await pool.getConnection().catch((error: unknown) => {
+    throw new StartupError(
+      `Cannot connect to the database that DATABASE_URL names (${getDriverError(error).code})`,
+    );
+  });
+  try {
+    const session = drizzle({ client: connection });
+    const [lock] = await session
+      .select({
+        acquired: sql<number>`get_lock(left(concat('migrate:', database()), 64), ${MIGRATION_LOCK_TIMEOUT_SECONDS})`,
+      })
+      .from(sql`dual`);
+    if (!lock?.acquired) {
+      throw new StartupError(`Migration lock not acquired within ${MIGRATION_LOCK_TIMEOUT_SECONDS} s`);
+    }
+    await migrate(session, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } finally {
+    // Closing the connection releases its lock.
+    connection.destroy();
+  }
+}
+
+/** Connects to an existing database and applies pending migrations under a lock. */
+export async function openDatabase(databaseUrl: string): Promise<Database> {
+  const pool = createPool({
+    uri: databaseUrl,
+    connectionLimit: POOL_SIZE,
+    charset: 'utf8mb4_bin',
+    timezone: 'Z',
+  });
+  try {
+    await migrateDatabase(pool);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+export async function closeDatabase(database: Database): Promise<void> {
+  await database.$client.end();
+}
+
+export async function pingDatabase(database: Database): Promise<void> {
+  await database.execute(sql`select 1`);
+}

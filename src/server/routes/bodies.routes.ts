@@ -1,0 +1,45 @@
+import { accreditationRequestSchema, BODY_STATUSES, bodyUpdateSchema, rejectionSchema } from '@reliefmark/domain';
+import { Router } from 'express';
+import * as z from 'zod';
+import { parseJsonBody } from '../middleware/json.middleware';
+import { limitRequestRate } from '../middleware/rateLimit.middleware';
+import { getMemberSession, requireRole } from '../middleware/session.middleware';
+import type { Services } from '../services';
+import { getIdParameter, getQueryParameters, getRequestLanguage, sendData } from './http';
+
+const listQuerySchema = z.object({ status: z.enum(BODY_STATUSES).optional() });
+
+export function createBodiesRouter({ accreditation, sessions }: Services): Router {
+  const router = Router();
+  const requirePlatformAdmin = requireRole(sessions, ['platform_admin']);
+  const limitSubmissionRate = limitRequestRate({ limit: 20, windowMs: 3_600_000, skipFailedRequests: true });
+
+  router.post('/bodies', limitSubmissionRate, parseJsonBody(), async (request, response) => {
+    const accreditationRequest = accreditationRequestSchema.parse(request.body);
+    const body = await accreditation.submitRequest(accreditationRequest, getRequestLanguage(request));
+    sendData(response, { body }, 201);
+  });
+
+  router.patch('/bodies/me', requireRole(sessions, ['body_admin']), parseJsonBody(), async (request, response) => {
+    const { regionBounds } = bodyUpdateSchema.parse(request.body);
+    sendData(response, { body: await accreditation.updateRegionBounds(getMemberSession(request), regionBounds) });
+  });
+
+  router.get('/admin/bodies', requirePlatformAdmin, async (request, response) => {
+    const { status } = listQuerySchema.parse(getQueryParameters(request));
+    sendData(response, { bodies: await accreditation.listReviewedBodies(status) });
+  });
+
+  for (const decision of ['approve', 'suspend'] as const) {
+    router.post(`/admin/bodies/:id/${decision}`, requirePlatformAdmin, async (request, response) => {
+      sendData(response, { body: await accreditation.applyDecision(getIdParameter(request), decision) });
+    });
+  }
+
+  router.post('/admin/bodies/:id/reject', requirePlatformAdmin, parseJsonBody(), async (request, response) => {
+    const { reason } = rejectionSchema.parse(request.body);
+    sendData(response, { body: await accreditation.applyDecision(getIdParameter(request), 'reject', reason) });
+  });
+
+  return router;
+}

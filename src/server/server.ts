@@ -1,0 +1,79 @@
+import { EventEmitter, once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createApp } from './app';
+import { type ServerConfig, StartupError } from './config';
+import { loadGazetteer } from './gazetteer/gazetteer';
+import type { Logger } from './logger';
+import { closeDatabase, openDatabase } from './models/database';
+import { createStorage } from './models/storage';
+import { createServices, type Services } from './services';
+import { loadDataCipher } from './services/encryption.service';
+import { startLiveService } from './services/live.service';
+import { createMailService, type Mailer } from './services/mail.service';
+
+/** Longer than the phones' 60 s sync interval, so that a cycle needs no new handshake. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+/** Long enough for a full batch on a 20 kbit/s link. */
+const REQUEST_TIMEOUT_MS = 15 * 60_000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CONNECTION_POLL_MS = 50;
+
+export interface ServerDependencies {
+  config: ServerConfig;
+  mailer: Mailer;
+  logger: Logger;
+  getTime?: () => number;
+  createRequestListener?: (services: Services) => RequestListener;
+}
+
+export interface RunningServer {
+  port: number;
+  services: Services;
+  /** Stops listening, finishes the requests in flight, and closes the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
+  const { config, mailer, logger, getTime = Date.now, createRequestListener = createApp } = dependencies;
+  const database = await openDatabase(config.databaseUrl);
+  try {
+    const services = createServices({
+      config,
+      storage: createStorage(database, await loadDataCipher(database, config)),
+      logger,
+      mail: createMailService(mailer, logger),
+      gazetteer: await loadGazetteer(database),
+      commitEvents: new EventEmitter(),
+      getTime,
+    });
+    await services.team.ensurePlatformAdmins();
+
+    const server = createServer(
+      { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
+      createRequestListener(services),
+    );
+    await once(server.listen(config.port, config.host), 'listening').catch((error: NodeJS.ErrnoException) => {
+      throw new StartupError(`Cannot listen on HOST ${config.host}, PORT ${config.port} (${error.code})`);
+    });
+    const live = startLiveService(server, services.context, services.sessions);
+
+    return {
+      port: (server.address() as AddressInfo).port,
+      services,
+      async stop() {
+        live.close();
+        // close() ends only the connections that are idle at that moment.
+        const idlePoll = setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
+        const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+        await once(server.close(), 'close');
+        clearInterval(idlePoll);
+        clearTimeout(timeout);
+        await closeDatabase(database);
+      },
+    };
+  } catch (error) {
+    await closeDatabase(database);
+    throw error;
+  }
+}

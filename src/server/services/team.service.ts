@@ -1,0 +1,97 @@
+import {
+  ApiError,
+  getEmailDomain,
+  type Invitation,
+  isBodyAdmin,
+  matchesAllowedDomain,
+  type Member,
+  type MemberUpdate,
+  type ProfileUpdate,
+  type User,
+} from '@reliefmark/domain';
+import { revokeUserSessions } from '../models/session.model';
+import type { Storage } from '../models/storage';
+import { insertUser, listBodyUsers, lockUser, type NewUser, updateUser } from '../models/user.model';
+import { changeMembership, type ServiceContext } from './context';
+import type { MemberSession, RequestSession } from './session.service';
+
+export interface TeamService {
+  /** Creates a user for each address in PLATFORM_ADMIN_EMAILS that has none. */
+  ensurePlatformAdmins(): Promise<void>;
+  listMembers(session: MemberSession): Promise<Member[]>;
+  inviteUser(session: MemberSession, invitation: Invitation): Promise<User>;
+  updateMember(session: MemberSession, userId: string, update: MemberUpdate): Promise<User>;
+  updateProfile(session: RequestSession, update: ProfileUpdate): Promise<User>;
+}
+
+export async function insertMember(context: ServiceContext, transaction: Storage, member: NewUser): Promise<User> {
+  if (context.config.platformAdminEmails.includes(member.email)) {
+    throw new ApiError('email_in_use', 'email is already registered');
+  }
+  return insertUser(transaction, member, context.getTime());
+}
+
+function isActiveAdmin(user: User): boolean {
+  return user.active && isBodyAdmin(user);
+}
+
+export function createTeamService(context: ServiceContext): TeamService {
+  const { config, storage, mail, getTime } = context;
+
+  return {
+    async ensurePlatformAdmins() {
+      for (const email of config.platformAdminEmails) {
+        const admin: NewUser = { bodyId: null, email, role: 'platform_admin', language: 'en', invitedBy: null };
+        await insertUser(storage, admin, getTime()).catch((error: unknown) => {
+          if (!(error instanceof ApiError && error.code === 'email_in_use')) throw error;
+        });
+      }
+    },
+
+    async listMembers(session) {
+      const users = await listBodyUsers(storage, session.body.id);
+      return isBodyAdmin(session.user) ? users : users.map(({ email, ...member }) => member);
+    },
+
+    async inviteUser({ user: inviter, body }, { email, role }) {
+      if (!matchesAllowedDomain(email, body.allowedDomains)) {
+        throw new ApiError(
+          'email_domain_not_allowed',
+          `email domain must be one of ${body.allowedDomains.join(', ')}, received ${getEmailDomain(email)}`,
+        );
+      }
+      const { language } = inviter;
+      const user = await changeMembership(context, body.id, transaction =>
+        insertMember(context, transaction, { bodyId: body.id, email, role, language, invitedBy: inviter.id }),
+      );
+      await mail.sendNotification({ to: email, language, template: 'invitation', values: { bodyName: body.name } });
+      return user;
+    },
+
+    updateMember: ({ body }, userId, update) =>
+      changeMembership(context, body.id, async transaction => {
+        const previous = await lockUser(transaction, userId);
+        if (previous?.bodyId !== body.id) {
+          throw new ApiError('user_not_found', 'id does not name a user of this body');
+        }
+        const user = { ...previous, ...update };
+        await updateUser(transaction, user);
+        if (isActiveAdmin(previous) && !(await listBodyUsers(transaction, body.id)).some(isActiveAdmin)) {
+          throw new ApiError('last_body_admin', 'a body must keep one active body_admin');
+        }
+        if (!user.active) await revokeUserSessions(transaction, user.id, getTime());
+        return user;
+      }),
+
+    updateProfile(session, update) {
+      async function writeProfile(transaction: Storage): Promise<User> {
+        const user = { ...(await lockUser(transaction, session.user.id))!, ...update };
+        await updateUser(transaction, user);
+        return user;
+      }
+      return session.body
+        ? changeMembership(context, session.body.id, writeProfile)
+        : storage.runTransaction(writeProfile);
+    },
+  };
+}
