@@ -1,0 +1,88 @@
+import { Mutex } from 'async-mutex';
+import { createEmitter } from '../platform/emitter';
+import type { SqlDriver, SqlValue } from '../platform/sql';
+import type { Unsubscribe } from '../platform/system';
+import { type EventUpdates, invalidateStaleProjection, updateProjection } from './events';
+import { migrateSchema } from './migrations';
+import { countOutboxItems, type OutboxCounts } from './outbox';
+import type { SqlExecutor, Transaction } from './statements';
+import { StorageError } from './storageError';
+
+export interface Commit {
+  events: EventUpdates;
+  outboxCounts: OutboxCounts;
+}
+
+/** One user's database. Reads and writes run one at a time, in the order of the calls. */
+export interface DeviceDatabase {
+  read<Result>(operation: (executor: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Runs `operation` and the projection update in one transaction. Rejects with nothing written. */
+  write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Called after each commit that changed an event, before `write` resolves. */
+  onCommit(listener: (commit: Commit) => void): Unsubscribe;
+  onCorruption(listener: (error: StorageError) => void): Unsubscribe;
+  close(): Promise<void>;
+}
+
+export async function openDeviceDatabase(driver: SqlDriver, fileName: string): Promise<DeviceDatabase> {
+  const commits = createEmitter<Commit>();
+  const corruptions = createEmitter<StorageError>();
+  const mutex = new Mutex();
+
+  function throwStorageError(cause: unknown): never {
+    const error = new StorageError(cause);
+    if (error.failure === 'corrupt') corruptions.emit(error);
+    throw error;
+  }
+
+  const connection = await driver.open(fileName).catch(throwStorageError);
+
+  function execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
+    return connection.execute(sql, parameters).catch(throwStorageError) as Promise<Row[]>;
+  }
+
+  /** ROLLBACK fails when no transaction is open, for example after SQLite rolled back by itself. */
+  async function rollBack(): Promise<void> {
+    await connection.execute('ROLLBACK', []).catch(() => {});
+  }
+
+  async function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const transaction: Transaction = { execute, changedEventIds: new Set() };
+    let result: Result;
+    let commit: Commit | undefined;
+    try {
+      await execute('BEGIN');
+      result = await operation(transaction);
+      if (transaction.changedEventIds.size > 0) {
+        commit = { events: await updateProjection(transaction), outboxCounts: await countOutboxItems(transaction) };
+      }
+      await execute('COMMIT');
+    } catch (error) {
+      await rollBack();
+      throw error;
+    }
+    if (commit) commits.emit(commit);
+    return result;
+  }
+
+  try {
+    // Android keeps the connection, and its open transaction, across a JavaScript reload.
+    await rollBack();
+    await execute('PRAGMA synchronous = FULL');
+    await runTransaction(async transaction => {
+      await migrateSchema(transaction);
+      await invalidateStaleProjection(transaction);
+    });
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  return {
+    read: operation => mutex.runExclusive(() => operation({ execute })),
+    write: operation => mutex.runExclusive(() => runTransaction(operation)),
+    onCommit: commits.subscribe,
+    onCorruption: corruptions.subscribe,
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}

@@ -1,0 +1,58 @@
+import { ApiError, MAX_PULL_LIMIT, type PullResponse, type SyncCursor } from '@reliefmark/domain';
+import { readMetadata, writeMetadata } from '../../database/metadata';
+import { resetConfirmations, storeLogPage } from '../../database/replica';
+import {
+  assertValidResponse,
+  classifySyncError,
+  isTransientFailure,
+  type LogProgress,
+  SYNC_IDLE_TIMEOUT_MS,
+  type SyncContext,
+} from './syncContext';
+
+/** Pulls and stores one page. */
+export type PullStep = (signal: AbortSignal) => Promise<LogProgress>;
+
+export function createPullStep({ api, database, pulledPages, serverClock, status, userId }: SyncContext): PullStep {
+  let limit = MAX_PULL_LIMIT;
+
+  async function fetchPage(cursor: SyncCursor | null, signal: AbortSignal): Promise<PullResponse> {
+    try {
+      const options = { query: { ...cursor, limit }, signal, idleTimeoutMs: SYNC_IDLE_TIMEOUT_MS };
+      const page = await api.sendRequest<PullResponse>('GET', '/sync/pull', options);
+      const isPage = Array.isArray(page.changes) && typeof page.hasMore === 'boolean' && page.cursor !== undefined;
+      assertValidResponse(isPage, page.serverTime, '/sync/pull');
+      limit = Math.min(MAX_PULL_LIMIT, limit * 2);
+      return page;
+    } catch (error) {
+      if (cursor && error instanceof ApiError && error.code === 'checkpoint_unknown') {
+        // The server was restored from a backup.
+        await database.write(resetConfirmations);
+        status.setState({ download: null });
+        return fetchPage(null, signal);
+      }
+      if (!signal.aborted && isTransientFailure(classifySyncError(error))) limit = Math.max(1, Math.floor(limit / 2));
+      throw error;
+    }
+  }
+
+  return async signal => {
+    const page = await fetchPage(await database.read(executor => readMetadata(executor, 'cursor')), signal);
+    const { hasMore, membershipVersion, serverTime } = page;
+    const clockSample = serverClock.recordServerTime(serverTime);
+    const { newChanges, requeuedCount } = await database.write(async transaction => {
+      await writeMetadata(transaction, { clockSample });
+      return storeLogPage(transaction, page, userId);
+    });
+
+    const { download, lastSyncAt } = status.getState();
+    const receivedCount = (download?.receivedCount ?? 0) + page.changes.length;
+    status.setState(
+      hasMore
+        ? { download: { receivedCount, totalCount: receivedCount + page.remainingCount } }
+        : { download: null, lastSyncAt: serverTime },
+    );
+    pulledPages.emit({ newChanges, isFirstDownload: lastSyncAt === null, hasMore });
+    return { hasMore, membershipVersion, requeuedCount };
+  };
+}
