@@ -3,7 +3,13 @@ import { allowedDomainSchema, emailSchema } from './email';
 import { type Bounds, boundsSchema } from './geometry';
 import { createLineSchema, createRequiredTextSchema } from './primitives';
 
-export const BODY_TYPES = ['civil_defence', 'fire_service', 'municipality', 'ngo', 'other'] as const;
+export const BODY_TYPES = [
+  'civil_defence',
+  'fire_service',
+  'municipality',
+  'ngo',
+  'other',
+] as const;
 export const BODY_STATUSES = ['pending', 'approved', 'rejected', 'suspended'] as const;
 export const MEMBER_ROLES = ['responder', 'body_admin'] as const;
 export const LANGUAGES = ['en', 'es', 'pt-BR'] as const;

@@ -39,7 +39,9 @@ function checkMergeGroups(payload: Partial<EventFields>, context: z.RefinementCt
   }
 }
 
-export const eventCreatePayloadSchema = z.strictObject(eventFieldSchemas).superRefine(checkTypeOther);
+export const eventCreatePayloadSchema = z
+  .strictObject(eventFieldSchemas)
+  .superRefine(checkTypeOther);
 
 export const eventUpdatePayloadSchema = z
   .strictObject({ ...eventFieldSchemas, status: z.enum(EVENT_STATUSES) })
@@ -90,7 +92,10 @@ export type AuthoredChange = Change & { authorId: string; serverUpdatedAt: strin
 export type LoggedChange = AuthoredChange & { serverUpdatedAt: string };
 
 /** Also defined for an entity or operation that a newer server added. */
-export function getChangeEventId({ entityId, payload }: Pick<Change, 'entityId' | 'payload'>): string {
+export function getChangeEventId({
+  entityId,
+  payload,
+}: Pick<Change, 'entityId' | 'payload'>): string {
   return (payload as Partial<ActionPayload> | undefined)?.eventId ?? entityId;
 }
 

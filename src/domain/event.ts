@@ -11,8 +11,20 @@ export const EVENT_TYPES = [
   'structural_collapse',
   'other',
 ] as const;
-export const ACCESS_CONDITIONS = ['open', 'restricted', '4x4_only', 'on_foot_only', 'blocked'] as const;
-export const OCCUPANCY_TYPES = ['residential', 'commercial', 'public', 'mixed', 'unoccupied'] as const;
+export const ACCESS_CONDITIONS = [
+  'open',
+  'restricted',
+  '4x4_only',
+  'on_foot_only',
+  'blocked',
+] as const;
+export const OCCUPANCY_TYPES = [
+  'residential',
+  'commercial',
+  'public',
+  'mixed',
+  'unoccupied',
+] as const;
 export const EVENT_STATUSES = ['open', 'in_response', 'closed'] as const;
 export const SEVERITY_LEVELS = [1, 2, 3, 4, 5] as const;
 

@@ -133,5 +133,8 @@ export function foldChanges(
 /** The editable fields of a merged record, with `address` reduced to the typed text. */
 export function getEventFields(event: EventRecord): EventFields {
   const fields = Object.fromEntries(MERGE_GROUPS.flat().map(name => [name, event[name]]));
-  return { ...(fields as EventFields), address: event.addressSource === 'user' ? event.address : null };
+  return {
+    ...(fields as EventFields),
+    address: event.addressSource === 'user' ? event.address : null,
+  };
 }

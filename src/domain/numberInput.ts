@@ -28,7 +28,9 @@ export function normalizeNumerals(text: string): string {
   return text.replace(/[\u0600-\uFFFF]/g, character => {
     const codePoint = character.charCodeAt(0);
     const zero = ZERO_CODE_POINTS.find(start => codePoint >= start && codePoint <= start + 9);
-    return zero === undefined ? (ASCII_PUNCTUATION[character] ?? character) : String(codePoint - zero);
+    return zero === undefined
+      ? (ASCII_PUNCTUATION[character] ?? character)
+      : String(codePoint - zero);
   });
 }
 

@@ -52,13 +52,24 @@ export function parsePushItem(item: unknown, serverTimeMs: number): ParsedPushIt
   return { id: change.id, change };
 }
 
-function authorizeChange(change: Change, actor: Actor, authorId: string | undefined): PushItemResult {
+function authorizeChange(
+  change: Change,
+  actor: Actor,
+  authorId: string | undefined,
+): PushItemResult {
   if (isEventCreate(change)) return { ok: true };
   if (authorId === undefined) {
     return createItemError('event_not_found', `event ${getChangeEventId(change)} does not exist`);
   }
-  if (change.op === 'update' && change.payload.status && !canSetStatus(actor, change.payload.status)) {
-    return createItemError('forbidden', `status "open" requires role body_admin, received ${actor.role}`);
+  if (
+    change.op === 'update' &&
+    change.payload.status &&
+    !canSetStatus(actor, change.payload.status)
+  ) {
+    return createItemError(
+      'forbidden',
+      `status "open" requires role body_admin, received ${actor.role}`,
+    );
   }
   if (change.op === 'delete' && !canDeleteEvent(actor, { authorId })) {
     return createItemError('forbidden', 'op "delete" requires the event author or role body_admin');

@@ -81,7 +81,10 @@ const environmentSchema = databaseEnvironmentSchema
 export type ServerConfig = z.infer<typeof environmentSchema>;
 
 /** An empty variable counts as unset. The error names variables, never their values. */
-function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
+function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.ProcessEnv,
+): Output {
   const result = schema.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
   );

@@ -24,7 +24,8 @@ export interface ServerDependencies {
   mailer: Mailer;
   logger: Logger;
   getTime?: () => number;
-  createRequestListener?: (services: Services) => RequestListener;
+  /** Runs after the migrations and before the server listens. The default is `createApp`. */
+  createRequestListener?: (services: Services) => RequestListener | Promise<RequestListener>;
 }
 
 export interface RunningServer {
@@ -35,7 +36,13 @@ export interface RunningServer {
 }
 
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
-  const { config, mailer, logger, getTime = Date.now, createRequestListener = createApp } = dependencies;
+  const {
+    config,
+    mailer,
+    logger,
+    getTime = Date.now,
+    createRequestListener = createApp,
+  } = dependencies;
   const database = await openDatabase(config.databaseUrl);
   try {
     const services = createServices({
@@ -51,11 +58,15 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
 
     const server = createServer(
       { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
-      createRequestListener(services),
+      await createRequestListener(services),
     );
-    await once(server.listen(config.port, config.host), 'listening').catch((error: NodeJS.ErrnoException) => {
-      throw new StartupError(`Cannot listen on HOST ${config.host}, PORT ${config.port} (${error.code})`);
-    });
+    await once(server.listen(config.port, config.host), 'listening').catch(
+      (error: NodeJS.ErrnoException) => {
+        throw new StartupError(
+          `Cannot listen on HOST ${config.host}, PORT ${config.port} (${error.code})`,
+        );
+      },
+    );
     const live = startLiveService(server, services.context, services.sessions);
 
     return {

@@ -1,8 +1,15 @@
-import { type AuthoredChange, type Change, type ErrorCode, getChangeEventId, isGeocodeUpdate } from '@reliefmark/domain';
+import {
+  type AuthoredChange,
+  type Change,
+  type ErrorCode,
+  getChangeEventId,
+  isGeocodeUpdate,
+} from '@reliefmark/domain';
 import { executeForValues, replaceRows, type SqlExecutor, type Transaction } from './statements';
 
 /** The first three states are the outbox. */
-export type ChangeState = 'pending' | 'failed' | 'rejected' | 'unconfirmed' | 'confirmed' | 'orphaned';
+export type ChangeState =
+  'pending' | 'failed' | 'rejected' | 'unconfirmed' | 'confirmed' | 'orphaned';
 
 export interface ChangeError {
   code: ErrorCode | 'network_failure';
@@ -27,7 +34,8 @@ interface ChangeRow {
   content: string;
 }
 
-const SELECT_CHANGES = 'SELECT sequence, state, attempts, error_code, error_message, content FROM changes';
+const SELECT_CHANGES =
+  'SELECT sequence, state, attempts, error_code, error_message, content FROM changes';
 
 function decodeRow(row: ChangeRow): StoredChange {
   return {
@@ -67,11 +75,25 @@ export async function findChanges(
   return (await executeForValues<ChangeRow>(executor, sql, values)).map(decodeRow);
 }
 
-export async function writeChanges(transaction: Transaction, rows: readonly StoredChange[]): Promise<void> {
+export async function writeChanges(
+  transaction: Transaction,
+  rows: readonly StoredChange[],
+): Promise<void> {
   await replaceRows(
     transaction,
     'changes',
-    ['sequence', 'id', 'event_id', 'author_id', 'kind', 'state', 'attempts', 'error_code', 'error_message', 'content'],
+    [
+      'sequence',
+      'id',
+      'event_id',
+      'author_id',
+      'kind',
+      'state',
+      'attempts',
+      'error_code',
+      'error_message',
+      'content',
+    ],
     rows.map(({ sequence, change, state, attempts, lastError }) => {
       const eventId = getChangeEventId(change);
       transaction.changedEventIds.add(eventId);

@@ -24,7 +24,10 @@ export interface DeviceDatabase {
   close(): Promise<void>;
 }
 
-export async function openDeviceDatabase(driver: SqlDriver, fileName: string): Promise<DeviceDatabase> {
+export async function openDeviceDatabase(
+  driver: SqlDriver,
+  fileName: string,
+): Promise<DeviceDatabase> {
   const commits = createEmitter<Commit>();
   const corruptions = createEmitter<StorageError>();
   const mutex = new Mutex();
@@ -41,12 +44,9 @@ export async function openDeviceDatabase(driver: SqlDriver, fileName: string): P
     return connection.execute(sql, parameters).catch(throwStorageError) as Promise<Row[]>;
   }
 
-  /** ROLLBACK fails when no transaction is open, for example after SQLite rolled back by itself. */
-  async function rollBack(): Promise<void> {
-    await connection.execute('ROLLBACK', []).catch(() => {});
-  }
-
-  async function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+  async function runTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
     const transaction: Transaction = { execute, changedEventIds: new Set() };
     let result: Result;
     let commit: Commit | undefined;
@@ -54,11 +54,15 @@ export async function openDeviceDatabase(driver: SqlDriver, fileName: string): P
       await execute('BEGIN');
       result = await operation(transaction);
       if (transaction.changedEventIds.size > 0) {
-        commit = { events: await updateProjection(transaction), outboxCounts: await countOutboxItems(transaction) };
+        commit = {
+          events: await updateProjection(transaction),
+          outboxCounts: await countOutboxItems(transaction),
+        };
       }
       await execute('COMMIT');
     } catch (error) {
-      await rollBack();
+      // ROLLBACK fails when SQLite has already rolled back by itself.
+      await connection.execute('ROLLBACK', []).catch(() => {});
       throw error;
     }
     if (commit) commits.emit(commit);
@@ -66,8 +70,6 @@ export async function openDeviceDatabase(driver: SqlDriver, fileName: string): P
   }
 
   try {
-    // Android keeps the connection, and its open transaction, across a JavaScript reload.
-    await rollBack();
     await execute('PRAGMA synchronous = FULL');
     await runTransaction(async transaction => {
       await migrateSchema(transaction);

@@ -1,11 +1,18 @@
 import { replaceRows, type SqlExecutor } from './statements';
 
 export async function readDraft<Draft>(executor: SqlExecutor, name: string): Promise<Draft | null> {
-  const [row] = await executor.execute<{ content: string }>('SELECT content FROM drafts WHERE name = ?', [name]);
+  const [row] = await executor.execute<{ content: string }>(
+    'SELECT content FROM drafts WHERE name = ?',
+    [name],
+  );
   return row ? JSON.parse(row.content) : null;
 }
 
-export async function writeDraft(executor: SqlExecutor, name: string, draft: unknown): Promise<void> {
+export async function writeDraft(
+  executor: SqlExecutor,
+  name: string,
+  draft: unknown,
+): Promise<void> {
   await replaceRows(executor, 'drafts', ['name', 'content'], [[name, JSON.stringify(draft)]]);
 }
 

@@ -11,7 +11,13 @@ import {
 } from '@reliefmark/domain';
 import { findChanges, type StoredChange } from './changes';
 import { readMetadata, writeMetadata } from './metadata';
-import { executeForValues, replaceRows, splitChunks, type SqlExecutor, type Transaction } from './statements';
+import {
+  executeForValues,
+  replaceRows,
+  splitChunks,
+  type SqlExecutor,
+  type Transaction,
+} from './statements';
 
 /** Raise it when `LocalEvent` or the fold changes; the projection is then rebuilt at start-up. */
 const PROJECTION_VERSION = 1;
@@ -42,13 +48,18 @@ export function getSyncState({ change, state }: StoredChange): RecordSyncState {
 /** The changes that count in the fold. A rejected create stays, so that it can be corrected. */
 export function selectFoldedChanges(rows: readonly StoredChange[]): AuthoredChange[] {
   return rows
-    .filter(({ change, state }) => state !== 'orphaned' && (state !== 'rejected' || isEventCreate(change)))
+    .filter(
+      ({ change, state }) =>
+        state !== 'orphaned' && (state !== 'rejected' || isEventCreate(change)),
+    )
     .map(row => row.change);
 }
 
 /** Folds every event that has its create among `rows`, deleted ones included. */
 export function foldStoredChanges(rows: readonly StoredChange[]): FoldResult[] {
-  return [...groupChangesByEvent(selectFoldedChanges(rows)).values()].flatMap(changes => foldChanges(changes) ?? []);
+  return [...groupChangesByEvent(selectFoldedChanges(rows)).values()].flatMap(
+    changes => foldChanges(changes) ?? [],
+  );
 }
 
 function projectEvents(rows: readonly StoredChange[]): LocalEvent[] {
@@ -69,7 +80,10 @@ function projectEvents(rows: readonly StoredChange[]): LocalEvent[] {
         syncState: syncStateByEventId.get(event.id) ?? 'synced',
         actionCount: actions.length,
         latestAction: latest ? { text: latest.text, occurredAt: latest.occurredAt } : null,
-        actionText: actions.map(action => action.text).join('\n').slice(-MAX_ACTION_TEXT_LENGTH),
+        actionText: actions
+          .map(action => action.text)
+          .join('\n')
+          .slice(-MAX_ACTION_TEXT_LENGTH),
       };
     });
 }
@@ -81,8 +95,17 @@ export async function updateProjection(transaction: Transaction): Promise<EventU
     const events = projectEvents(await findChanges(transaction, 'event_id', eventIds));
     for (const eventId of eventIds) updates.set(eventId, null);
     for (const event of events) updates.set(event.id, event);
-    await replaceRows(transaction, 'events', ['id', 'content'], events.map(event => [event.id, JSON.stringify(event)]));
-    await executeForValues(transaction, 'DELETE FROM events WHERE id IN (?)', eventIds.filter(eventId => !updates.get(eventId)));
+    await replaceRows(
+      transaction,
+      'events',
+      ['id', 'content'],
+      events.map(event => [event.id, JSON.stringify(event)]),
+    );
+    await executeForValues(
+      transaction,
+      'DELETE FROM events WHERE id IN (?)',
+      eventIds.filter(eventId => !updates.get(eventId)),
+    );
   }
   return updates;
 }
@@ -90,13 +113,19 @@ export async function updateProjection(transaction: Transaction): Promise<EventU
 /** Marks every event as changed after a sign-out or a new `PROJECTION_VERSION`. */
 export async function invalidateStaleProjection(transaction: Transaction): Promise<void> {
   if ((await readMetadata(transaction, 'projectionVersion')) === PROJECTION_VERSION) return;
-  const rows = await transaction.execute<{ event_id: string }>('SELECT DISTINCT event_id FROM changes');
+  const rows = await transaction.execute<{ event_id: string }>(
+    'SELECT DISTINCT event_id FROM changes',
+  );
   for (const row of rows) transaction.changedEventIds.add(row.event_id);
   await writeMetadata(transaction, { projectionVersion: PROJECTION_VERSION });
 }
 
 /** A page of the projection in id order. Pass the empty string for the first page. */
-export async function listEventsAfter(executor: SqlExecutor, afterId: string, limit: number): Promise<LocalEvent[]> {
+export async function listEventsAfter(
+  executor: SqlExecutor,
+  afterId: string,
+  limit: number,
+): Promise<LocalEvent[]> {
   const rows = await executor.execute<{ content: string }>(
     `SELECT content FROM events WHERE id > coalesce(?, '') ORDER BY id LIMIT ${limit}`,
     [afterId],

@@ -5,8 +5,16 @@ export interface GeocodeRequest extends Coordinates {
   eventId: string;
 }
 
-export async function writeGeocodeRequest(executor: SqlExecutor, { eventId, lat, lng }: GeocodeRequest): Promise<void> {
-  await replaceRows(executor, 'geocode_requests', ['event_id', 'lat', 'lng'], [[eventId, lat, lng]]);
+export async function writeGeocodeRequest(
+  executor: SqlExecutor,
+  { eventId, lat, lng }: GeocodeRequest,
+): Promise<void> {
+  await replaceRows(
+    executor,
+    'geocode_requests',
+    ['event_id', 'lat', 'lng'],
+    [[eventId, lat, lng]],
+  );
 }
 
 /** One batch of the requests whose event the server has. */
@@ -19,6 +27,9 @@ export function listGeocodeRequests(executor: SqlExecutor): Promise<GeocodeReque
   );
 }
 
-export async function deleteGeocodeRequests(executor: SqlExecutor, eventIds: string[]): Promise<void> {
+export async function deleteGeocodeRequests(
+  executor: SqlExecutor,
+  eventIds: string[],
+): Promise<void> {
   await executeForValues(executor, 'DELETE FROM geocode_requests WHERE event_id IN (?)', eventIds);
 }

@@ -20,11 +20,17 @@ export async function readMetadata<Name extends keyof Metadata>(
   executor: SqlExecutor,
   name: Name,
 ): Promise<Metadata[Name] | null> {
-  const [row] = await executor.execute<{ content: string }>('SELECT content FROM metadata WHERE name = ?', [name]);
+  const [row] = await executor.execute<{ content: string }>(
+    'SELECT content FROM metadata WHERE name = ?',
+    [name],
+  );
   return row ? JSON.parse(row.content) : null;
 }
 
-export async function writeMetadata(executor: SqlExecutor, values: Partial<Metadata>): Promise<void> {
+export async function writeMetadata(
+  executor: SqlExecutor,
+  values: Partial<Metadata>,
+): Promise<void> {
   const rows = Object.entries(values).map(([name, value]) => [name, JSON.stringify(value)]);
   await replaceRows(executor, 'metadata', ['name', 'content'], rows);
 }

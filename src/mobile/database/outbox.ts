@@ -1,5 +1,12 @@
 import { getChangeEventId, isEventCreate, type PushItemResult } from '@reliefmark/domain';
-import { type ChangeError, createStoredChange, findChanges, queryChanges, type StoredChange, writeChanges } from './changes';
+import {
+  type ChangeError,
+  createStoredChange,
+  findChanges,
+  queryChanges,
+  type StoredChange,
+  writeChanges,
+} from './changes';
 import { deleteGeocodeRequests } from './geocodeRequests';
 import type { SqlExecutor, Transaction } from './statements';
 
@@ -42,28 +49,51 @@ export async function storePushResults(
     const result = results[index]!;
     if (result.ok) return createStoredChange(item.change, 'unconfirmed', item.sequence);
     const { code, message } = result;
-    return { ...item, state: 'rejected', attempts: item.attempts + 1, lastError: { code, message } };
+    return {
+      ...item,
+      state: 'rejected',
+      attempts: item.attempts + 1,
+      lastError: { code, message },
+    };
   });
   await writeChanges(transaction, rows);
 }
 
-export async function recordFailedAttempt(transaction: Transaction, changeIds: string[], lastError: ChangeError): Promise<void> {
+export async function recordFailedAttempt(
+  transaction: Transaction,
+  changeIds: string[],
+  lastError: ChangeError,
+): Promise<void> {
   // The rows are read again because a Retry may have reset `attempts` during the request.
   const rows = (await findChanges(transaction, 'id', changeIds)).map((item): StoredChange => {
     const attempts = item.attempts + 1;
-    return { ...item, attempts, lastError, state: attempts >= MAX_PUSH_ATTEMPTS ? 'failed' : 'pending' };
+    return {
+      ...item,
+      attempts,
+      lastError,
+      state: attempts >= MAX_PUSH_ATTEMPTS ? 'failed' : 'pending',
+    };
   });
   await writeChanges(transaction, rows);
 }
 
-export async function requeueChanges(transaction: Transaction, items: readonly StoredChange[]): Promise<void> {
-  await writeChanges(transaction, items.map(item => createStoredChange(item.change, 'pending', item.sequence)));
+export async function requeueChanges(
+  transaction: Transaction,
+  items: readonly StoredChange[],
+): Promise<void> {
+  await writeChanges(
+    transaction,
+    items.map(item => createStoredChange(item.change, 'pending', item.sequence)),
+  );
 }
 
 /** Returns the failed or rejected item `changeId`, or all of them, to `pending`. */
 export async function retryOutboxItems(transaction: Transaction, changeId?: string): Promise<void> {
   const items = await queryChanges(transaction, "state IN ('failed', 'rejected')");
-  await requeueChanges(transaction, items.filter(item => changeId === undefined || item.change.id === changeId));
+  await requeueChanges(
+    transaction,
+    items.filter(item => changeId === undefined || item.change.id === changeId),
+  );
 }
 
 /** Deletes a rejected item; for an event create, also that event's other outbox items. */

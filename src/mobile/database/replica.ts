@@ -15,9 +15,18 @@ export interface StoredPage {
 
 /** Requeues the items that were rejected only because their event's create had not arrived. */
 async function requeueUnblockedItems(transaction: Transaction): Promise<number> {
-  const blocked = await queryChanges(transaction, "state = 'rejected' AND error_code = 'event_not_found'");
-  const creates = await findChanges(transaction, 'id', blocked.map(item => getChangeEventId(item.change)));
-  const confirmedIds = new Set(creates.filter(row => row.state === 'confirmed').map(row => row.change.id));
+  const blocked = await queryChanges(
+    transaction,
+    "state = 'rejected' AND error_code = 'event_not_found'",
+  );
+  const creates = await findChanges(
+    transaction,
+    'id',
+    blocked.map(item => getChangeEventId(item.change)),
+  );
+  const confirmedIds = new Set(
+    creates.filter(row => row.state === 'confirmed').map(row => row.change.id),
+  );
   const unblocked = blocked.filter(item => confirmedIds.has(getChangeEventId(item.change)));
   await requeueChanges(transaction, unblocked);
   return unblocked.length;
@@ -25,15 +34,20 @@ async function requeueUnblockedItems(transaction: Transaction): Promise<number> 
 
 /** After a complete pull, a change that is still unconfirmed is one that the server lost. */
 async function resolveLostChanges(transaction: Transaction, userId: string): Promise<number> {
-  const rows = (await queryChanges(transaction, "state = 'unconfirmed'")).map(({ change, sequence }) =>
-    createStoredChange(change, change.authorId === userId ? 'pending' : 'orphaned', sequence),
+  const rows = (await queryChanges(transaction, "state = 'unconfirmed'")).map(
+    ({ change, sequence }) =>
+      createStoredChange(change, change.authorId === userId ? 'pending' : 'orphaned', sequence),
   );
   await writeChanges(transaction, rows);
   return rows.filter(row => row.state === 'pending').length;
 }
 
 /** Stores a page of the server's log as `confirmed`, together with its cursor. */
-export async function storeLogPage(transaction: Transaction, page: LogPage, userId: string): Promise<StoredPage> {
+export async function storeLogPage(
+  transaction: Transaction,
+  page: LogPage,
+  userId: string,
+): Promise<StoredPage> {
   const heldRows = await executeForValues<{ id: string; sequence: number }>(
     transaction,
     'SELECT id, sequence FROM changes WHERE id IN (?)',
@@ -42,9 +56,14 @@ export async function storeLogPage(transaction: Transaction, page: LogPage, user
   const sequenceById = new Map(heldRows.map(row => [row.id, row.sequence]));
   await writeChanges(
     transaction,
-    page.changes.map(change => createStoredChange(change, 'confirmed', sequenceById.get(change.id))),
+    page.changes.map(change =>
+      createStoredChange(change, 'confirmed', sequenceById.get(change.id)),
+    ),
   );
-  await writeMetadata(transaction, { cursor: page.cursor, ...(page.hasMore ? {} : { lastSyncAt: page.serverTime }) });
+  await writeMetadata(transaction, {
+    cursor: page.cursor,
+    ...(page.hasMore ? {} : { lastSyncAt: page.serverTime }),
+  });
 
   const unblockedCount = await requeueUnblockedItems(transaction);
   const lostCount = page.hasMore ? 0 : await resolveLostChanges(transaction, userId);
@@ -65,7 +84,9 @@ export async function resetConfirmations(transaction: Transaction): Promise<void
  * colleagues' deletes, without which the user's deleted events would reappear.
  */
 export async function removeSharedData(transaction: Transaction, userId: string): Promise<void> {
-  await transaction.execute("DELETE FROM changes WHERE author_id <> ? AND kind <> 'event_delete'", [userId]);
+  await transaction.execute("DELETE FROM changes WHERE author_id <> ? AND kind <> 'event_delete'", [
+    userId,
+  ]);
   await resetConfirmations(transaction);
   await transaction.execute('DELETE FROM events');
   await transaction.execute("DELETE FROM metadata WHERE name <> 'clockSample'");

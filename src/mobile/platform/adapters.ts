@@ -46,9 +46,7 @@ export interface PasskeyClient {
 }
 
 export type NotificationTarget =
-  | { screen: 'EventDetail'; eventId: string }
-  | { screen: 'Events' }
-  | { screen: 'SyncQueue' };
+  { screen: 'EventDetail'; eventId: string } | { screen: 'Events' } | { screen: 'SyncQueue' };
 
 export interface LocalNotification {
   /** A notification replaces the one with the same id. */

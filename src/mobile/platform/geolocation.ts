@@ -17,7 +17,10 @@ export interface GeolocationClient {
   requestPermission(): Promise<LocationPermission>;
   /** Reads the permission again after `requestPermission`, without a prompt. */
   checkPermission(): Promise<LocationPermission>;
-  watchPosition(onFix: (fix: PositionFix) => void, onError: (error: PositionError) => void): Unsubscribe;
+  watchPosition(
+    onFix: (fix: PositionFix) => void,
+    onError: (error: PositionError) => void,
+  ): Unsubscribe;
   /** Opens the system page on which the user can change `permission`. */
   openSettings(permission: LocationPermission): Promise<void>;
 }

@@ -35,7 +35,11 @@ export function createAxiosTransport(client = axios.create()): HttpTransport {
         validateStatus: null,
         onDownloadProgress: onProgress,
       });
-      return { status: response.status, retryAfter: response.headers['retry-after'], body: response.data };
+      return {
+        status: response.status,
+        retryAfter: response.headers['retry-after'],
+        body: response.data,
+      };
     },
   };
 }

@@ -1,4 +1,11 @@
-import { type AccessRevokedCode, ApiError, type Body, isAccessRevokedCode, type Session, type User } from '@reliefmark/domain';
+import {
+  type AccessRevokedCode,
+  ApiError,
+  type Body,
+  isAccessRevokedCode,
+  type Session,
+  type User,
+} from '@reliefmark/domain';
 import { decodeJwt } from 'jose/jwt/decode';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreAdapters } from '../platform/adapters';
@@ -18,6 +25,8 @@ export interface AccountState extends Account {
   token: string | null;
   /** True after a 401. Recording goes on, and sync waits for a new sign-in. */
   needsSignIn: boolean;
+  /** True from a user's first sign-in until the welcome steps are finished or skipped. */
+  isOnboarding: boolean;
 }
 
 /** One user's credentials and the API client that sends them. */
@@ -41,16 +50,32 @@ export interface ActiveSessionDependencies {
   onAccessRevoked(code: AccessRevokedCode): void;
 }
 
-export async function loadStoredAccount({ secureStore, settings }: CoreAdapters): Promise<Account | null> {
+export async function loadStoredAccount({
+  secureStore,
+  settings,
+}: CoreAdapters): Promise<Account | null> {
   const json = await settings.getItem(ACCOUNT_KEY);
   // The iOS keychain outlives a reinstall, which the settings do not.
   if (!json) await secureStore.removeItem(TOKEN_KEY).catch(() => {});
   return json ? JSON.parse(json) : null;
 }
 
-export function createActiveSession({ user, body }: Account, dependencies: ActiveSessionDependencies): ActiveSession {
-  const { adapters: { secureStore, settings }, client, onAccessRevoked } = dependencies;
-  const account = createStore<AccountState>(() => ({ user, body, token: null, needsSignIn: false }));
+export function createActiveSession(
+  { user, body }: Account,
+  dependencies: ActiveSessionDependencies,
+): ActiveSession {
+  const {
+    adapters: { secureStore, settings },
+    client,
+    onAccessRevoked,
+  } = dependencies;
+  const account = createStore<AccountState>(() => ({
+    user,
+    body,
+    token: null,
+    needsSignIn: false,
+    isOnboarding: false,
+  }));
   let hasEnded = false;
 
   /** Reads the keychain on demand, because it can be locked when a background task starts the app. */
@@ -58,13 +83,17 @@ export function createActiveSession({ user, body }: Account, dependencies: Activ
     if (!account.getState().token && !hasEnded) {
       const token = await secureStore.getItem(TOKEN_KEY);
       // A crash during a change of user can leave another user's token.
-      if (token && decodeJwt(token).sub === user.id) account.setState(state => ({ token: state.token ?? token }));
+      if (token && decodeJwt(token).sub === user.id)
+        account.setState(state => ({ token: state.token ?? token }));
     }
     return account.getState().token;
   }
 
   function createTokenClient(token: string): ApiClient {
-    return createApiClient({ ...client, getHeaders: () => ({ ...client.getHeaders(), Authorization: `Bearer ${token}` }) });
+    return createApiClient({
+      ...client,
+      getHeaders: () => ({ ...client.getHeaders(), Authorization: `Bearer ${token}` }),
+    });
   }
 
   const api: ApiClient = {
@@ -93,7 +122,13 @@ export function createActiveSession({ user, body }: Account, dependencies: Activ
   async function storeSession(session: Session): Promise<void> {
     if (hasEnded) return;
     await secureStore.setItem(TOKEN_KEY, session.token);
-    await updateAccount({ user: session.user, body: session.body, token: session.token, needsSignIn: false });
+    if (session.isFirstSignIn) account.setState({ isOnboarding: true });
+    await updateAccount({
+      user: session.user,
+      body: session.body,
+      token: session.token,
+      needsSignIn: false,
+    });
   }
 
   return {
@@ -113,7 +148,10 @@ export function createActiveSession({ user, body }: Account, dependencies: Activ
       const token = await getToken().catch(() => null);
       hasEnded = true;
       account.setState({ token: null });
-      if (token) createTokenClient(token).sendRequest('POST', '/auth/sign-out').catch(() => {});
+      if (token)
+        createTokenClient(token)
+          .sendRequest('POST', '/auth/sign-out')
+          .catch(() => {});
       await settings.removeItem(ACCOUNT_KEY);
       await secureStore.removeItem(TOKEN_KEY);
     },

@@ -56,20 +56,33 @@ function unwrapEnvelope<Data>({ status, retryAfter, body }: HttpResponse): Data 
   throw new NetworkError(`response with status ${status} is not an API envelope`);
 }
 
-function encodeBody(value: object | undefined): { body?: string | Uint8Array; headers?: Record<string, string> } {
+function encodeBody(value: object | undefined): {
+  body?: string | Uint8Array;
+  headers?: Record<string, string>;
+} {
   if (!value) return {};
   const json = JSON.stringify(value);
   const headers = { 'Content-Type': 'application/json' };
   if (json.length < MIN_GZIP_LENGTH) return { body: json, headers };
-  return { body: gzipSync(strToU8(json), { mtime: 0 }), headers: { ...headers, 'Content-Encoding': 'gzip' } };
+  return {
+    body: gzipSync(strToU8(json), { mtime: 0 }),
+    headers: { ...headers, 'Content-Encoding': 'gzip' },
+  };
 }
 
 function encodeQuery(query: RequestOptions['query'] = {}): string {
-  const pairs = Object.entries(query).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  const pairs = Object.entries(query).map(
+    ([name, value]) => `${name}=${encodeURIComponent(value)}`,
+  );
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
-export function createApiClient({ serverUrl, http, clock, getHeaders }: ApiClientDependencies): ApiClient {
+export function createApiClient({
+  serverUrl,
+  http,
+  clock,
+  getHeaders,
+}: ApiClientDependencies): ApiClient {
   return {
     async sendRequest(method, path, options = {}) {
       const { signal, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS } = options;
@@ -77,7 +90,10 @@ export function createApiClient({ serverUrl, http, clock, getHeaders }: ApiClien
       const { body, headers } = encodeBody(options.body);
       const controller = new AbortController();
       const abortRequest = (): void => controller.abort();
-      let cancelTimeout = clock.startTimer(abortRequest, idleTimeoutMs + (body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS);
+      let cancelTimeout = clock.startTimer(
+        abortRequest,
+        idleTimeoutMs + (body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS,
+      );
       let isSettled = false;
       signal?.addEventListener('abort', abortRequest);
 

@@ -11,7 +11,12 @@ import {
   isEventCreate,
   toTimestamp,
 } from '@reliefmark/domain';
-import { createStoredChange, findChanges, type StoredChange, writeChanges } from '../database/changes';
+import {
+  createStoredChange,
+  findChanges,
+  type StoredChange,
+  writeChanges,
+} from '../database/changes';
 import type { DeviceDatabase } from '../database/deviceDatabase';
 import { deleteDraft, readDraft, writeDraft } from '../database/drafts';
 import { writeGeocodeRequest } from '../database/geocodeRequests';
@@ -35,7 +40,11 @@ interface SaveOptions {
 /** Each save commits before it resolves, and rejects with `StorageError` having written nothing. */
 export interface EventRecorder {
   /** The form generates `eventId` when it opens, so that a repeated call saves nothing more. */
-  createEvent(eventId: string, payload: EventCreatePayload, options?: SaveOptions & { firstActionText?: string }): Promise<void>;
+  createEvent(
+    eventId: string,
+    payload: EventCreatePayload,
+    options?: SaveOptions & { firstActionText?: string },
+  ): Promise<void>;
   /** `payload` holds only the merge groups that the user changed, or `status`. */
   updateEvent(eventId: string, payload: EventUpdatePayload, options?: SaveOptions): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
@@ -63,13 +72,19 @@ export async function queueChanges(
 
   function trackLatestTime(change: Change): void {
     const eventId = getChangeEventId(change);
-    latestMsByEventId.set(eventId, Math.max(Date.parse(change.updatedAt), latestMsByEventId.get(eventId) ?? 0));
+    latestMsByEventId.set(
+      eventId,
+      Math.max(Date.parse(change.updatedAt), latestMsByEventId.get(eventId) ?? 0),
+    );
   }
 
   held.forEach(row => trackLatestTime(row.change));
   const queued = newChanges.map(newChange => {
     const latestMs = latestMsByEventId.get(getChangeEventId(newChange)) ?? 0;
-    const change = changeSchema.parse({ ...newChange, updatedAt: toTimestamp(Math.max(serverClock.getTime(), latestMs + 1)) });
+    const change = changeSchema.parse({
+      ...newChange,
+      updatedAt: toTimestamp(Math.max(serverClock.getTime(), latestMs + 1)),
+    });
     trackLatestTime(change);
     return createStoredChange({ ...change, authorId: userId, serverUpdatedAt: null }, 'pending');
   });
@@ -78,30 +93,50 @@ export async function queueChanges(
 }
 
 /** Writes `update` into the payload of a rejected create and queues the create again. */
-async function correctRejectedCreate(transaction: Transaction, held: StoredChange[], update: StoredChange): Promise<void> {
+async function correctRejectedCreate(
+  transaction: Transaction,
+  held: StoredChange[],
+  update: StoredChange,
+): Promise<void> {
   for (const { change, state, sequence } of held) {
     if (state !== 'rejected' || !isEventCreate(change)) continue;
     const payload = getEventFields(foldChanges([change, update.change])!.event);
-    await writeChanges(transaction, [createStoredChange({ ...change, payload }, 'pending', sequence)]);
+    await writeChanges(transaction, [
+      createStoredChange({ ...change, payload }, 'pending', sequence),
+    ]);
   }
 }
 
-async function requestMissingAddress(transaction: Transaction, eventId: string, payload: EventUpdatePayload): Promise<void> {
+async function requestMissingAddress(
+  transaction: Transaction,
+  eventId: string,
+  payload: EventUpdatePayload,
+): Promise<void> {
   const { lat, lng, address, geocodedAddress } = payload;
   if (lat !== undefined && lng !== undefined && isBlank(address) && !geocodedAddress) {
     await writeGeocodeRequest(transaction, { eventId, lat, lng });
   }
 }
 
-export function createEventRecorder({ database, ids, onSaved, ...author }: EventRecorderDependencies): EventRecorder {
-  async function saveChanges([first, ...rest]: [NewChange, ...NewChange[]], { draftName }: SaveOptions = {}): Promise<void> {
+export function createEventRecorder({
+  database,
+  ids,
+  onSaved,
+  ...author
+}: EventRecorderDependencies): EventRecorder {
+  async function saveChanges(
+    [first, ...rest]: [NewChange, ...NewChange[]],
+    { draftName }: SaveOptions = {},
+  ): Promise<void> {
     await database.write(async transaction => {
       if (draftName) await deleteDraft(transaction, draftName);
-      if (first.op === 'create' && (await findChanges(transaction, 'id', [first.id])).length > 0) return;
+      if (first.op === 'create' && (await findChanges(transaction, 'id', [first.id])).length > 0)
+        return;
 
       const { held, queued } = await queueChanges(transaction, author, [first, ...rest]);
       if (first.op === 'update') await correctRejectedCreate(transaction, held, queued[0]!);
-      if (first.entity === 'event') await requestMissingAddress(transaction, first.entityId, first.payload);
+      if (first.entity === 'event')
+        await requestMissingAddress(transaction, first.entityId, first.payload);
     });
     onSaved();
   }
@@ -113,13 +148,23 @@ export function createEventRecorder({ database, ids, onSaved, ...author }: Event
   return {
     createEvent(eventId, payload, { firstActionText: text = '', ...options } = {}) {
       const occurredAt = toTimestamp(author.serverClock.getTime());
-      const actions = isBlank(text) ? [] : [buildAction(ids.createUuid(), { eventId, text, occurredAt })];
-      return saveChanges([{ id: eventId, entity: 'event', entityId: eventId, op: 'create', payload }, ...actions], options);
+      const actions = isBlank(text)
+        ? []
+        : [buildAction(ids.createUuid(), { eventId, text, occurredAt })];
+      return saveChanges(
+        [{ id: eventId, entity: 'event', entityId: eventId, op: 'create', payload }, ...actions],
+        options,
+      );
     },
     updateEvent: (entityId, payload, options) =>
-      saveChanges([{ id: ids.createUuid(), entity: 'event', entityId, op: 'update', payload }], options),
-    deleteEvent: entityId => saveChanges([{ id: ids.createUuid(), entity: 'event', entityId, op: 'delete', payload: {} }]),
-    addAction: (actionId, payload, options) => saveChanges([buildAction(actionId, payload)], options),
+      saveChanges(
+        [{ id: ids.createUuid(), entity: 'event', entityId, op: 'update', payload }],
+        options,
+      ),
+    deleteEvent: entityId =>
+      saveChanges([{ id: ids.createUuid(), entity: 'event', entityId, op: 'delete', payload: {} }]),
+    addAction: (actionId, payload, options) =>
+      saveChanges([buildAction(actionId, payload)], options),
     loadDraft: name => database.read(executor => readDraft(executor, name)),
     saveDraft: (name, draft) => database.write(transaction => writeDraft(transaction, name, draft)),
     discardDraft: name => database.write(transaction => deleteDraft(transaction, name)),

@@ -5,10 +5,15 @@ import type { SettingsStorage } from '../platform/adapters';
 
 const PREFERENCES_KEY = 'preferences';
 
+/** Minimum text scales. A larger system setting takes precedence. */
+export const TEXT_SCALES = [1, 1.25, 1.5, 2] as const;
+
 /** `system` follows the device. A stored value that is not valid falls back to the default. */
 const preferencesSchema = z.object({
   language: z.enum(['system', ...LANGUAGES]).catch('system'),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  textScale: z.literal(TEXT_SCALES).catch(1),
+  hasSeenOfflineMapOffer: z.boolean().catch(false),
   notifyNewEvents: z.boolean().catch(true),
   notifySevereOnly: z.boolean().catch(false),
   notifyOwnEventActivity: z.boolean().catch(true),

@@ -3,7 +3,12 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { StorageError, type StorageFailure } from '../database/storageError';
 import type { CoreAdapters } from '../platform/adapters';
-import { type Account, type ActiveSession, createActiveSession, loadStoredAccount } from './activeSession';
+import {
+  type Account,
+  type ActiveSession,
+  createActiveSession,
+  loadStoredAccount,
+} from './activeSession';
 import type { ApiClientDependencies } from './apiClient';
 import { openWorkspace, type Workspace } from './workspace';
 
@@ -32,7 +37,10 @@ export interface SessionManager {
   close(): Promise<void>;
 }
 
-export function createSessionManager(adapters: CoreAdapters, client: ApiClientDependencies): SessionManager {
+export function createSessionManager(
+  adapters: CoreAdapters,
+  client: ApiClientDependencies,
+): SessionManager {
   const state = createStore<SessionState>(() => ({ phase: 'starting' }));
   const mutex = new Mutex();
 
@@ -93,11 +101,18 @@ export function createSessionManager(adapters: CoreAdapters, client: ApiClientDe
 
     let workspace: Workspace | undefined;
     try {
-      workspace = await openWorkspace(adapters, session, await resolveFileName(user.id, useNewFile));
+      workspace = await openWorkspace(
+        adapters,
+        session,
+        await resolveFileName(user.id, useNewFile),
+      );
       if (serverTime) await workspace.recordServerTime(serverTime);
     } catch (error) {
       await workspace?.close({ isSignOut: false });
-      return state.setState({ phase: 'storage_failed', session, failure: new StorageError(error).failure }, true);
+      return state.setState(
+        { phase: 'storage_failed', session, failure: new StorageError(error).failure },
+        true,
+      );
     }
     workspace.database.onCorruption(({ failure }) => {
       void mutex.runExclusive(async () => {

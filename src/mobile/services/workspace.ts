@@ -26,7 +26,10 @@ export interface Workspace {
 }
 
 /** Keeps the push service registered while the app is in the foreground, online and signed in. */
-function bindLiveUpdates({ appState, network, push }: CoreAdapters, session: ActiveSession): Unsubscribe {
+function bindLiveUpdates(
+  { appState, network, push }: CoreAdapters,
+  session: ActiveSession,
+): Unsubscribe {
   let registrationKey: string | null = null;
 
   function updateRegistration(): void {
@@ -41,7 +44,9 @@ function bindLiveUpdates({ appState, network, push }: CoreAdapters, session: Act
   }
 
   updateRegistration();
-  const subscriptions = [appState, network, session.account].map(source => source.subscribe(updateRegistration));
+  const subscriptions = [appState, network, session.account].map(source =>
+    source.subscribe(updateRegistration),
+  );
   return () => {
     subscriptions.forEach(unsubscribe => unsubscribe());
     push.unregister();
@@ -49,7 +54,11 @@ function bindLiveUpdates({ appState, network, push }: CoreAdapters, session: Act
 }
 
 /** Makes no network request; the caller starts `sync`. */
-export async function openWorkspace(adapters: CoreAdapters, session: ActiveSession, fileName: string): Promise<Workspace> {
+export async function openWorkspace(
+  adapters: CoreAdapters,
+  session: ActiveSession,
+  fileName: string,
+): Promise<Workspace> {
   const database = await openDeviceDatabase(adapters.sql, fileName);
   try {
     return await assembleWorkspace(adapters, session, database);
@@ -59,26 +68,45 @@ export async function openWorkspace(adapters: CoreAdapters, session: ActiveSessi
   }
 }
 
-async function assembleWorkspace(adapters: CoreAdapters, session: ActiveSession, database: DeviceDatabase): Promise<Workspace> {
+async function assembleWorkspace(
+  adapters: CoreAdapters,
+  session: ActiveSession,
+  database: DeviceDatabase,
+): Promise<Workspace> {
   const { api } = session;
   const userId = session.account.getState().user.id;
-  const serverClock = createServerClock(adapters.clock, await database.read(executor => readMetadata(executor, 'clockSample')));
+  const serverClock = createServerClock(
+    adapters.clock,
+    await database.read(executor => readMetadata(executor, 'clockSample')),
+  );
   const storedMembership = await database.read(executor => readMetadata(executor, 'membership'));
   const membership = createStore(() => storedMembership ?? { version: 0, members: [] });
 
   async function loadMembers(version: number, signal?: AbortSignal): Promise<void> {
-    const { users: members } = await api.sendRequest<{ users: Member[] }>('GET', '/users', { signal });
-    await database.write(transaction => writeMetadata(transaction, { membership: { version, members } }));
+    const { users: members } = await api.sendRequest<{ users: Member[] }>('GET', '/users', {
+      signal,
+    });
+    await database.write(transaction =>
+      writeMetadata(transaction, { membership: { version, members } }),
+    );
     membership.setState({ version, members });
   }
 
   async function refreshAccount(version: number, signal: AbortSignal): Promise<void> {
     const isOutdated = version !== membership.getState().version;
-    if (isOutdated || session.isRefreshDue(serverClock.getTime())) await session.refreshSession(signal);
+    if (isOutdated || session.isRefreshDue(serverClock.getTime()))
+      await session.refreshSession(signal);
     if (isOutdated) await loadMembers(version, signal);
   }
 
-  const sync = await createSyncEngine({ adapters, api, database, serverClock, userId, refreshAccount });
+  const sync = await createSyncEngine({
+    adapters,
+    api,
+    database,
+    serverClock,
+    userId,
+    refreshAccount,
+  });
   const unbindLiveUpdates = bindLiveUpdates(adapters, session);
 
   return {
@@ -87,7 +115,13 @@ async function assembleWorkspace(adapters: CoreAdapters, session: ActiveSession,
     serverClock,
     sync,
     membership,
-    recorder: createEventRecorder({ database, ids: adapters.ids, serverClock, userId, onSaved: sync.requestCycle }),
+    recorder: createEventRecorder({
+      database,
+      ids: adapters.ids,
+      serverClock,
+      userId,
+      onSaved: sync.requestCycle,
+    }),
     reloadMembers: () => loadMembers(membership.getState().version),
     recordServerTime(serverTime) {
       const clockSample = serverClock.recordServerTime(serverTime);

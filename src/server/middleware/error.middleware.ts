@@ -8,15 +8,22 @@ function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError) {
     const details = describeValidationError(error);
-    return new ApiError('invalid_request', `invalid ${Object.keys(details).join(', ')}`, { details });
+    return new ApiError('invalid_request', `invalid ${Object.keys(details).join(', ')}`, {
+      details,
+    });
   }
-  if (isTransientDatabaseError(error)) return new ApiError('unavailable', 'the database is unavailable');
+  if (isTransientDatabaseError(error))
+    return new ApiError('unavailable', 'the database is unavailable');
 
   // body-parser and the router raise errors with an HTTP status.
   const { status = 500, limit } = (error ?? {}) as { status?: number; limit?: number };
-  if (status === 413) return new ApiError('payload_too_large', `request body must be at most ${limit} bytes`);
+  if (status === 413)
+    return new ApiError('payload_too_large', `request body must be at most ${limit} bytes`);
   if (status >= 400 && status < 500) {
-    return new ApiError('invalid_request', 'request must have a well-formed URL and a UTF-8 JSON body');
+    return new ApiError(
+      'invalid_request',
+      'request must have a well-formed URL and a UTF-8 JSON body',
+    );
   }
   return new ApiError('internal_error', 'unexpected server error');
 }
@@ -27,6 +34,8 @@ export function handleErrors(logger: Logger): ErrorRequestHandler {
     const { status, code, message, details, retryAfterSeconds } = toApiError(error);
     if (status >= 500) logger.error({ error }, 'request failed');
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-    response.status(status).json({ success: false, code, message, details } satisfies ResponseEnvelope<never>);
+    response
+      .status(status)
+      .json({ success: false, code, message, details } satisfies ResponseEnvelope<never>);
   };
 }

@@ -5,7 +5,8 @@ const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 const MAX_NESTING_DEPTH = 32;
 const MAX_CONTAINER_COUNT = 100_000;
 
-const [QUOTE, BACKSLASH, OPEN_BRACE, CLOSE_BRACE, OPEN_BRACKET, CLOSE_BRACKET] = Buffer.from('"\\{}[]');
+const [QUOTE, BACKSLASH, OPEN_BRACE, CLOSE_BRACE, OPEN_BRACKET, CLOSE_BRACKET] =
+  Buffer.from('"\\{}[]');
 
 /** Refuses, before `JSON.parse` allocates them, structures that no valid request has. */
 function checkJsonStructure(bytes: Buffer): void {
@@ -19,10 +20,16 @@ function checkJsonStructure(bytes: Buffer): void {
     else if (byte === CLOSE_BRACE || byte === CLOSE_BRACKET) depth -= 1;
     else if (byte === OPEN_BRACE || byte === OPEN_BRACKET) {
       if ((depth += 1) > MAX_NESTING_DEPTH) {
-        throw new ApiError('invalid_request', `JSON nesting depth must be at most ${MAX_NESTING_DEPTH}`);
+        throw new ApiError(
+          'invalid_request',
+          `JSON nesting depth must be at most ${MAX_NESTING_DEPTH}`,
+        );
       }
       if ((containerCount += 1) > MAX_CONTAINER_COUNT) {
-        throw new ApiError('payload_too_large', `JSON must have at most ${MAX_CONTAINER_COUNT} objects and arrays`);
+        throw new ApiError(
+          'payload_too_large',
+          `JSON must have at most ${MAX_CONTAINER_COUNT} objects and arrays`,
+        );
       }
     }
   }
@@ -30,5 +37,8 @@ function checkJsonStructure(bytes: Buffer): void {
 
 /** `maxBytes` applies after decompression. */
 export function parseJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES): RequestHandler {
-  return express.json({ limit: maxBytes, verify: (_request, _response, bytes) => checkJsonStructure(bytes) });
+  return express.json({
+    limit: maxBytes,
+    verify: (_request, _response, bytes) => checkJsonStructure(bytes),
+  });
 }

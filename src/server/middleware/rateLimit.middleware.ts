@@ -9,7 +9,8 @@ export function getClientAddress(request: Request): string {
 
 /** Counts in the memory of this instance. The library sets `Retry-After`. */
 export function limitRequestRate(
-  options: Pick<Options, 'windowMs'> & Partial<Pick<Options, 'skipFailedRequests'>> & { limit: number },
+  options: Pick<Options, 'windowMs'> &
+    Partial<Pick<Options, 'skipFailedRequests'>> & { limit: number },
 ): RequestHandler {
   return rateLimit({
     ...options,
@@ -17,6 +18,11 @@ export function limitRequestRate(
     standardHeaders: true,
     keyGenerator: getClientAddress,
     handler: (_request, _response, next) =>
-      next(new ApiError('rate_limited', `limit is ${options.limit} requests in ${options.windowMs / 1000} s`)),
+      next(
+        new ApiError(
+          'rate_limited',
+          `limit is ${options.limit} requests in ${options.windowMs / 1000} s`,
+        ),
+      ),
   });
 }

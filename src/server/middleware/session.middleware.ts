@@ -10,7 +10,10 @@ export function requireRole(sessions: SessionService, roles: readonly Role[]): R
     const token = request.get('authorization')?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
     const session = await sessions.verifySessionToken(token);
     if (!roles.includes(session.user.role)) {
-      throw new ApiError('forbidden', `role must be ${roles.join(' or ')}, found ${session.user.role}`);
+      throw new ApiError(
+        'forbidden',
+        `role must be ${roles.join(' or ')}, found ${session.user.role}`,
+      );
     }
     response.locals.session = session;
     next();

@@ -28,14 +28,23 @@ export function decodeBody({ cipher }: Storage, row: BodyRow): StoredBody {
 function encodeBody({ cipher }: Storage, body: StoredBody): BodyRow {
   const { id, type, country, status, createdAt, reviewedAt, ...profile } = body;
   const { name, region, contactEmail, allowedDomains, justification } = profile;
-  const request = [name, type, country, region, contactEmail, allowedDomains.toSorted(), justification];
+  const request = [
+    name,
+    type,
+    country,
+    region,
+    contactEmail,
+    allowedDomains.toSorted(),
+    justification,
+  ];
   return {
     id,
     type,
     country,
     status,
     encryptedProfile: cipher.encryptJson(`bodies/${id}`, profile),
-    pendingRequestHash: status === 'pending' ? cipher.computeHash('request', JSON.stringify(request)) : null,
+    pendingRequestHash:
+      status === 'pending' ? cipher.computeHash('request', JSON.stringify(request)) : null,
     createdAt: Date.parse(createdAt),
     reviewedAt: reviewedAt === null ? null : Date.parse(reviewedAt),
   };
@@ -49,7 +58,10 @@ export function toBody({ justification, contactLanguage, ...body }: StoredBody):
 /** Inserts a pending body, or finds the identical pending request. Returns the stored body's id. */
 export async function insertPendingBody(storage: Storage, body: StoredBody): Promise<string> {
   const row = encodeBody(storage, body);
-  await storage.executor.insert(bodies).values(row).onDuplicateKeyUpdate({ set: { status: 'pending' } });
+  await storage.executor
+    .insert(bodies)
+    .values(row)
+    .onDuplicateKeyUpdate({ set: { status: 'pending' } });
   const [stored] = await storage.executor
     .select({ id: bodies.id })
     .from(bodies)
@@ -59,7 +71,10 @@ export async function insertPendingBody(storage: Storage, body: StoredBody): Pro
 }
 
 export async function updateBody(storage: Storage, body: StoredBody): Promise<void> {
-  await storage.executor.update(bodies).set(encodeBody(storage, body)).where(eq(bodies.id, body.id));
+  await storage.executor
+    .update(bodies)
+    .set(encodeBody(storage, body))
+    .where(eq(bodies.id, body.id));
 }
 
 export async function findBody(storage: Storage, bodyId: string): Promise<StoredBody | null> {

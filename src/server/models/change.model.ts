@@ -29,18 +29,29 @@ function getRowIdentity(bodyId: string, serverUpdatedAt: number): string {
   return `changes/${bodyId}/${serverUpdatedAt}`;
 }
 
-export async function appendChanges(storage: Storage, bodyId: string, entries: LogEntry[]): Promise<void> {
+export async function appendChanges(
+  storage: Storage,
+  bodyId: string,
+  entries: LogEntry[],
+): Promise<void> {
   const rows = entries.map(({ change, ...position }) => ({
     bodyId,
     ...position,
     id: change.id,
     eventId: getChangeEventId(change),
-    encryptedContent: storage.cipher.encryptJson(getRowIdentity(bodyId, position.serverUpdatedAt), change),
+    encryptedContent: storage.cipher.encryptJson(
+      getRowIdentity(bodyId, position.serverUpdatedAt),
+      change,
+    ),
   }));
   for (const batch of splitRowBatches(rows)) await storage.executor.insert(changes).values(batch);
 }
 
-export async function findStoredChangeIds(storage: Storage, bodyId: string, changeIds: string[]): Promise<Set<string>> {
+export async function findStoredChangeIds(
+  storage: Storage,
+  bodyId: string,
+  changeIds: string[],
+): Promise<Set<string>> {
   const rows = await storage.executor
     .select({ id: changes.id })
     .from(changes, { forceIndex: 'changes_id' })
@@ -48,7 +59,11 @@ export async function findStoredChangeIds(storage: Storage, bodyId: string, chan
   return new Set(rows.map(row => row.id));
 }
 
-export async function listEventChanges(storage: Storage, bodyId: string, eventIds: string[]): Promise<LoggedChange[]> {
+export async function listEventChanges(
+  storage: Storage,
+  bodyId: string,
+  eventIds: string[],
+): Promise<LoggedChange[]> {
   const rows = await storage.executor
     .select(CONTENT_COLUMNS)
     .from(changes, { forceIndex: 'changes_event' })

@@ -5,7 +5,11 @@ function getBinaryTextType(length: number): string {
 }
 
 /** Byte-wise compared text, whatever the server's default character set and collation. */
-export const binaryText = customType<{ data: string; config: { length: number }; configRequired: true }>({
+export const binaryText = customType<{
+  data: string;
+  config: { length: number };
+  configRequired: true;
+}>({
   dataType: ({ length }) => getBinaryTextType(length),
 });
 

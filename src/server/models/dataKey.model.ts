@@ -8,7 +8,10 @@ export async function ensureWrappedKey(
   name: string,
   wrappedKey: Buffer,
 ): Promise<Buffer> {
-  await executor.insert(dataKeys).values({ name, wrappedKey }).onDuplicateKeyUpdate({ set: { name } });
+  await executor
+    .insert(dataKeys)
+    .values({ name, wrappedKey })
+    .onDuplicateKeyUpdate({ set: { name } });
   const [row] = await executor.select().from(dataKeys).where(eq(dataKeys.name, name));
   return row!.wrappedKey;
 }

@@ -84,7 +84,9 @@ async function migrateDatabase(pool: Pool): Promise<void> {
       })
       .from(sql`dual`);
     if (!lock?.acquired) {
-      throw new StartupError(`Migration lock not acquired within ${MIGRATION_LOCK_TIMEOUT_SECONDS} s`);
+      throw new StartupError(
+        `Migration lock not acquired within ${MIGRATION_LOCK_TIMEOUT_SECONDS} s`,
+      );
     }
     await migrate(session, { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {

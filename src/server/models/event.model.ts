@@ -7,11 +7,18 @@ import { actionEntries, events } from './sync.tables';
 export type BodyEvent = EventRecord & { bodyId: string };
 
 function decodeEvent({ cipher }: Storage, row: typeof events.$inferSelect): BodyEvent {
-  const event = cipher.decryptJson<EventRecord>(`events/${row.bodyId}/${row.id}`, row.encryptedContent);
+  const event = cipher.decryptJson<EventRecord>(
+    `events/${row.bodyId}/${row.id}`,
+    row.encryptedContent,
+  );
   return { ...event, bodyId: row.bodyId };
 }
 
-export async function upsertEvents(storage: Storage, bodyId: string, records: EventRecord[]): Promise<void> {
+export async function upsertEvents(
+  storage: Storage,
+  bodyId: string,
+  records: EventRecord[],
+): Promise<void> {
   const rows = records.map(event => ({
     bodyId,
     id: event.id,
@@ -31,17 +38,29 @@ export async function upsertEvents(storage: Storage, bodyId: string, records: Ev
   }
 }
 
-export async function insertActionEntries(storage: Storage, bodyId: string, actions: ActionEntry[]): Promise<void> {
+export async function insertActionEntries(
+  storage: Storage,
+  bodyId: string,
+  actions: ActionEntry[],
+): Promise<void> {
   const rows = actions.map(action => ({
     bodyId,
     eventId: action.eventId,
     id: action.id,
-    encryptedContent: storage.cipher.encryptJson(`action_entries/${bodyId}/${action.eventId}/${action.id}`, action),
+    encryptedContent: storage.cipher.encryptJson(
+      `action_entries/${bodyId}/${action.eventId}/${action.id}`,
+      action,
+    ),
   }));
-  for (const batch of splitRowBatches(rows)) await storage.executor.insert(actionEntries).values(batch);
+  for (const batch of splitRowBatches(rows))
+    await storage.executor.insert(actionEntries).values(batch);
 }
 
-export async function findEvent(storage: Storage, bodyId: string, eventId: string): Promise<BodyEvent | null> {
+export async function findEvent(
+  storage: Storage,
+  bodyId: string,
+  eventId: string,
+): Promise<BodyEvent | null> {
   const [row] = await storage.executor
     .select()
     .from(events)
@@ -65,12 +84,19 @@ export async function listEventsAfter(
   return rows.map(row => decodeEvent(storage, row));
 }
 
-export async function listActionEntries(storage: Storage, bodyId: string, eventId: string): Promise<ActionEntry[]> {
+export async function listActionEntries(
+  storage: Storage,
+  bodyId: string,
+  eventId: string,
+): Promise<ActionEntry[]> {
   const rows = await storage.executor
     .select()
     .from(actionEntries)
     .where(and(eq(actionEntries.bodyId, bodyId), eq(actionEntries.eventId, eventId)));
   return rows.map(row =>
-    storage.cipher.decryptJson(`action_entries/${bodyId}/${row.eventId}/${row.id}`, row.encryptedContent),
+    storage.cipher.decryptJson(
+      `action_entries/${bodyId}/${row.eventId}/${row.id}`,
+      row.encryptedContent,
+    ),
   );
 }

@@ -7,7 +7,11 @@ export type LogHead = typeof logHeads.$inferSelect;
 
 /** Must be the first statement of its transaction; an earlier read would fix a stale snapshot. */
 export async function lockLogHead(storage: Storage, bodyId: string): Promise<LogHead> {
-  const [head] = await storage.executor.select().from(logHeads).where(eq(logHeads.bodyId, bodyId)).for('update');
+  const [head] = await storage.executor
+    .select()
+    .from(logHeads)
+    .where(eq(logHeads.bodyId, bodyId))
+    .for('update');
   if (!head) throw new ApiError('body_not_found', 'id does not name a body');
   return head;
 }

@@ -12,11 +12,17 @@ export interface StoredSession {
   body: Body | null;
 }
 
-export async function insertSession(storage: Storage, session: typeof sessions.$inferInsert): Promise<void> {
+export async function insertSession(
+  storage: Storage,
+  session: typeof sessions.$inferInsert,
+): Promise<void> {
   await storage.executor.insert(sessions).values(session);
 }
 
-export async function findSessions(storage: Storage, sessionIds: string[]): Promise<StoredSession[]> {
+export async function findSessions(
+  storage: Storage,
+  sessionIds: string[],
+): Promise<StoredSession[]> {
   const rows = await storage.executor
     .select()
     .from(sessions)
@@ -31,11 +37,22 @@ export async function findSessions(storage: Storage, sessionIds: string[]): Prom
   }));
 }
 
-export async function revokeSession(storage: Storage, sessionId: string, nowMs: number): Promise<void> {
-  await storage.executor.update(sessions).set({ revokedAt: nowMs }).where(eq(sessions.id, sessionId));
+export async function revokeSession(
+  storage: Storage,
+  sessionId: string,
+  nowMs: number,
+): Promise<void> {
+  await storage.executor
+    .update(sessions)
+    .set({ revokedAt: nowMs })
+    .where(eq(sessions.id, sessionId));
 }
 
-export async function revokeUserSessions(storage: Storage, userId: string, nowMs: number): Promise<void> {
+export async function revokeUserSessions(
+  storage: Storage,
+  userId: string,
+  nowMs: number,
+): Promise<void> {
   await storage.executor
     .update(sessions)
     .set({ revokedAt: nowMs })

@@ -29,5 +29,6 @@ export async function updateSignInCode(
 }
 
 export async function deleteSignInCodes(storage: Storage, codeIds: string[]): Promise<void> {
-  if (codeIds.length > 0) await storage.executor.delete(signInCodes).where(inArray(signInCodes.id, codeIds));
+  if (codeIds.length > 0)
+    await storage.executor.delete(signInCodes).where(inArray(signInCodes.id, codeIds));
 }

@@ -16,6 +16,7 @@ export function createStorage(database: Database, cipher: DataCipher): Transacti
   return {
     executor: database,
     cipher,
-    runTransaction: operation => runTransaction(database, executor => operation({ executor, cipher })),
+    runTransaction: operation =>
+      runTransaction(database, executor => operation({ executor, cipher })),
   };
 }

@@ -1,4 +1,12 @@
-import { bigint, boolean, index, int, mysqlTable, primaryKey, unique } from 'drizzle-orm/mysql-core';
+import {
+  bigint,
+  boolean,
+  index,
+  int,
+  mysqlTable,
+  primaryKey,
+  unique,
+} from 'drizzle-orm/mysql-core';
 import { binaryText, blob, epochMs, uuid } from './columns';
 
 /** One row per body. Locking it serialises the body's pushes and membership changes. */

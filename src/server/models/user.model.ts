@@ -50,7 +50,8 @@ export async function insertUser(storage: Storage, newUser: NewUser, nowMs: numb
   try {
     await storage.executor.insert(users).values(encodeUser(storage, user));
   } catch (error) {
-    if (isDuplicateKeyError(error)) throw new ApiError('email_in_use', 'email is already registered');
+    if (isDuplicateKeyError(error))
+      throw new ApiError('email_in_use', 'email is already registered');
     throw error;
   }
   return user;
@@ -61,12 +62,20 @@ export async function updateUser(storage: Storage, user: User): Promise<void> {
   await storage.executor.update(users).set(encodeUser(storage, user)).where(eq(users.id, user.id));
 }
 
-export async function updateLastContact(storage: Storage, userId: string, nowMs: number): Promise<void> {
+export async function updateLastContact(
+  storage: Storage,
+  userId: string,
+  nowMs: number,
+): Promise<void> {
   await storage.executor.update(users).set({ lastContactAt: nowMs }).where(eq(users.id, userId));
 }
 
 export async function lockUser(storage: Storage, userId: string): Promise<User | null> {
-  const [row] = await storage.executor.select().from(users).where(eq(users.id, userId)).for('update');
+  const [row] = await storage.executor
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('update');
   return row ? decodeUser(storage, row) : null;
 }
 

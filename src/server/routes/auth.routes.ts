@@ -8,7 +8,10 @@ import type { Services } from '../services';
 import { getRequestLanguage, sendData } from './http';
 
 const startSchema = z.object({ email: emailSchema, method: z.literal('code').optional() });
-const codeSchema = z.object({ email: emailSchema, code: z.string().max(64).overwrite(normalizeSignInCode) });
+const codeSchema = z.object({
+  email: emailSchema,
+  code: z.string().max(64).overwrite(normalizeSignInCode),
+});
 
 export function createAuthRouter({ sessions, signInCodes }: Services): Router {
   const router = Router();
@@ -20,7 +23,9 @@ export function createAuthRouter({ sessions, signInCodes }: Services): Router {
     const { email } = startSchema.parse(request.body);
     const { user } = await sessions.findSignInAccount(email);
     // Until the first sign-in the stored language is only the inviter's.
-    const language = user.lastContactAt ? user.language : getRequestLanguage(request, user.language);
+    const language = user.lastContactAt
+      ? user.language
+      : getRequestLanguage(request, user.language);
     await signInCodes.sendCode(user, getClientAddress(request), language);
     sendData(response, { method: 'code' });
   });

@@ -1,4 +1,9 @@
-import { accreditationRequestSchema, BODY_STATUSES, bodyUpdateSchema, rejectionSchema } from '@reliefmark/domain';
+import {
+  accreditationRequestSchema,
+  BODY_STATUSES,
+  bodyUpdateSchema,
+  rejectionSchema,
+} from '@reliefmark/domain';
 import { Router } from 'express';
 import * as z from 'zod';
 import { parseJsonBody } from '../middleware/json.middleware';
@@ -12,18 +17,32 @@ const listQuerySchema = z.object({ status: z.enum(BODY_STATUSES).optional() });
 export function createBodiesRouter({ accreditation, sessions }: Services): Router {
   const router = Router();
   const requirePlatformAdmin = requireRole(sessions, ['platform_admin']);
-  const limitSubmissionRate = limitRequestRate({ limit: 20, windowMs: 3_600_000, skipFailedRequests: true });
+  const limitSubmissionRate = limitRequestRate({
+    limit: 20,
+    windowMs: 3_600_000,
+    skipFailedRequests: true,
+  });
 
   router.post('/bodies', limitSubmissionRate, parseJsonBody(), async (request, response) => {
     const accreditationRequest = accreditationRequestSchema.parse(request.body);
-    const body = await accreditation.submitRequest(accreditationRequest, getRequestLanguage(request));
+    const body = await accreditation.submitRequest(
+      accreditationRequest,
+      getRequestLanguage(request),
+    );
     sendData(response, { body }, 201);
   });
 
-  router.patch('/bodies/me', requireRole(sessions, ['body_admin']), parseJsonBody(), async (request, response) => {
-    const { regionBounds } = bodyUpdateSchema.parse(request.body);
-    sendData(response, { body: await accreditation.updateRegionBounds(getMemberSession(request), regionBounds) });
-  });
+  router.patch(
+    '/bodies/me',
+    requireRole(sessions, ['body_admin']),
+    parseJsonBody(),
+    async (request, response) => {
+      const { regionBounds } = bodyUpdateSchema.parse(request.body);
+      sendData(response, {
+        body: await accreditation.updateRegionBounds(getMemberSession(request), regionBounds),
+      });
+    },
+  );
 
   router.get('/admin/bodies', requirePlatformAdmin, async (request, response) => {
     const { status } = listQuerySchema.parse(getQueryParameters(request));
@@ -31,15 +50,28 @@ export function createBodiesRouter({ accreditation, sessions }: Services): Route
   });
 
   for (const decision of ['approve', 'suspend'] as const) {
-    router.post(`/admin/bodies/:id/${decision}`, requirePlatformAdmin, async (request, response) => {
-      sendData(response, { body: await accreditation.applyDecision(getIdParameter(request), decision) });
-    });
+    router.post(
+      `/admin/bodies/:id/${decision}`,
+      requirePlatformAdmin,
+      async (request, response) => {
+        sendData(response, {
+          body: await accreditation.applyDecision(getIdParameter(request), decision),
+        });
+      },
+    );
   }
 
-  router.post('/admin/bodies/:id/reject', requirePlatformAdmin, parseJsonBody(), async (request, response) => {
-    const { reason } = rejectionSchema.parse(request.body);
-    sendData(response, { body: await accreditation.applyDecision(getIdParameter(request), 'reject', reason) });
-  });
+  router.post(
+    '/admin/bodies/:id/reject',
+    requirePlatformAdmin,
+    parseJsonBody(),
+    async (request, response) => {
+      const { reason } = rejectionSchema.parse(request.body);
+      sendData(response, {
+        body: await accreditation.applyDecision(getIdParameter(request), 'reject', reason),
+      });
+    },
+  );
 
   return router;
 }

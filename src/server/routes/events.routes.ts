@@ -22,7 +22,10 @@ export function createEventsRouter({ pull, sessions }: Services): Router {
   });
 
   router.get('/events/:id', requireMember, async (request, response) => {
-    sendData(response, await pull.getEvent(getMemberSession(request).body.id, getIdParameter(request)));
+    sendData(
+      response,
+      await pull.getEvent(getMemberSession(request).body.id, getIdParameter(request)),
+    );
   });
 
   return router;

@@ -1,4 +1,10 @@
-import { coordinatesSchema, latitudeSchema, longitudeSchema, MAX_GEOCODE_POINTS, MEMBER_ROLES } from '@reliefmark/domain';
+import {
+  coordinatesSchema,
+  latitudeSchema,
+  longitudeSchema,
+  MAX_GEOCODE_POINTS,
+  MEMBER_ROLES,
+} from '@reliefmark/domain';
 import { Router } from 'express';
 import * as z from 'zod';
 import { parseJsonBody } from '../middleware/json.middleware';
@@ -7,7 +13,10 @@ import type { Services } from '../services';
 import { sendData } from './http';
 
 const decimalSchema = z.string().trim().min(1).transform(Number);
-const pointQuerySchema = z.object({ lat: decimalSchema.pipe(latitudeSchema), lng: decimalSchema.pipe(longitudeSchema) });
+const pointQuerySchema = z.object({
+  lat: decimalSchema.pipe(latitudeSchema),
+  lng: decimalSchema.pipe(longitudeSchema),
+});
 const batchSchema = z.object({ points: z.array(coordinatesSchema).max(MAX_GEOCODE_POINTS) });
 
 export function createGeoRouter({ context: { gazetteer }, sessions }: Services): Router {
@@ -20,7 +29,9 @@ export function createGeoRouter({ context: { gazetteer }, sessions }: Services):
   });
 
   router.post('/geo/reverse', requireMember, parseJsonBody(), async (request, response) => {
-    sendData(response, { addresses: await gazetteer.reverseGeocode(batchSchema.parse(request.body).points) });
+    sendData(response, {
+      addresses: await gazetteer.reverseGeocode(batchSchema.parse(request.body).points),
+    });
   });
 
   return router;

@@ -1,4 +1,9 @@
-import { idSchema, type Language, resolveLanguage, type ResponseEnvelope } from '@reliefmark/domain';
+import {
+  idSchema,
+  type Language,
+  resolveLanguage,
+  type ResponseEnvelope,
+} from '@reliefmark/domain';
 import type { Request, Response } from 'express';
 
 export function sendData<Data>(response: Response, data: Data, status = 200): void {

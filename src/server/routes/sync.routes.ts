@@ -1,4 +1,11 @@
-import { ApiError, MAX_PULL_LIMIT, MAX_PUSH_BYTES, MAX_PUSH_ITEMS, MEMBER_ROLES, timestampSchema } from '@reliefmark/domain';
+import {
+  ApiError,
+  MAX_PULL_LIMIT,
+  MAX_PUSH_BYTES,
+  MAX_PUSH_ITEMS,
+  MEMBER_ROLES,
+  timestampSchema,
+} from '@reliefmark/domain';
 import { Router } from 'express';
 import * as z from 'zod';
 import { parseJsonBody } from '../middleware/json.middleware';
@@ -36,13 +43,21 @@ export function createSyncRouter({ pull, push, sessions }: Services): Router {
   const router = Router();
   const requireMember = requireRole(sessions, MEMBER_ROLES);
 
-  router.post('/sync/push', requireMember, parseJsonBody(MAX_PUSH_BYTES), async (request, response) => {
-    const { items, cursor } = pushSchema.parse(request.body);
-    if (items.length > MAX_PUSH_ITEMS) {
-      throw new ApiError('payload_too_large', `items must have at most ${MAX_PUSH_ITEMS} entries, received ${items.length}`);
-    }
-    sendData(response, await push.pushChanges(getMemberSession(request), items, cursor));
-  });
+  router.post(
+    '/sync/push',
+    requireMember,
+    parseJsonBody(MAX_PUSH_BYTES),
+    async (request, response) => {
+      const { items, cursor } = pushSchema.parse(request.body);
+      if (items.length > MAX_PUSH_ITEMS) {
+        throw new ApiError(
+          'payload_too_large',
+          `items must have at most ${MAX_PUSH_ITEMS} entries, received ${items.length}`,
+        );
+      }
+      sendData(response, await push.pushChanges(getMemberSession(request), items, cursor));
+    },
+  );
 
   router.get('/sync/pull', requireMember, async (request, response) => {
     const query = pullQuerySchema.parse(getQueryParameters(request));

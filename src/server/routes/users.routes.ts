@@ -1,7 +1,17 @@
-import { invitationSchema, MEMBER_ROLES, memberUpdateSchema, profileUpdateSchema } from '@reliefmark/domain';
+import {
+  invitationSchema,
+  MEMBER_ROLES,
+  memberUpdateSchema,
+  profileUpdateSchema,
+} from '@reliefmark/domain';
 import { Router } from 'express';
 import { parseJsonBody } from '../middleware/json.middleware';
-import { ALL_ROLES, getMemberSession, getRequestSession, requireRole } from '../middleware/session.middleware';
+import {
+  ALL_ROLES,
+  getMemberSession,
+  getRequestSession,
+  requireRole,
+} from '../middleware/session.middleware';
 import type { Services } from '../services';
 import { getIdParameter, sendData } from './http';
 
@@ -18,14 +28,21 @@ export function createUsersRouter({ sessions, team }: Services): Router {
     sendData(response, { user: await team.inviteUser(getMemberSession(request), invitation) }, 201);
   });
 
-  router.patch('/users/me', requireRole(sessions, ALL_ROLES), parseJsonBody(), async (request, response) => {
-    const update = profileUpdateSchema.parse(request.body);
-    sendData(response, { user: await team.updateProfile(getRequestSession(request), update) });
-  });
+  router.patch(
+    '/users/me',
+    requireRole(sessions, ALL_ROLES),
+    parseJsonBody(),
+    async (request, response) => {
+      const update = profileUpdateSchema.parse(request.body);
+      sendData(response, { user: await team.updateProfile(getRequestSession(request), update) });
+    },
+  );
 
   router.patch('/users/:id', requireBodyAdmin, parseJsonBody(), async (request, response) => {
     const update = memberUpdateSchema.parse(request.body);
-    sendData(response, { user: await team.updateMember(getMemberSession(request), getIdParameter(request), update) });
+    sendData(response, {
+      user: await team.updateMember(getMemberSession(request), getIdParameter(request), update),
+    });
   });
 
   return router;

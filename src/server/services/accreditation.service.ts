@@ -9,7 +9,14 @@ import {
   type ReviewedBody,
   toTimestamp,
 } from '@reliefmark/domain';
-import { findBody, insertPendingBody, listBodies, type StoredBody, toBody, updateBody } from '../models/body.model';
+import {
+  findBody,
+  insertPendingBody,
+  listBodies,
+  type StoredBody,
+  toBody,
+  updateBody,
+} from '../models/body.model';
 import { changeMembership, type ServiceContext } from './context';
 import { createBodyReviewer } from './reviewWarnings';
 import type { MemberSession } from './session.service';
@@ -60,32 +67,43 @@ export function createAccreditationService(context: ServiceContext): Accreditati
 
     async listReviewedBodies(status) {
       const bodies = await listBodies(storage);
-      return bodies.filter(body => !status || body.status === status).map(createBodyReviewer(bodies));
+      return bodies
+        .filter(body => !status || body.status === status)
+        .map(createBodyReviewer(bodies));
     },
 
     async applyDecision(bodyId, decision, reason) {
       const { from, to, template } = DECISIONS[decision];
-      const { body, previousStatus } = await changeMembership(context, bodyId, async transaction => {
-        const previous = (await findBody(transaction, bodyId))!;
-        if (!from.some(status => status === previous.status)) {
-          throw new ApiError(
-            'invalid_status_transition',
-            `${decision} requires status ${from.join(' or ')}, found ${previous.status}`,
-          );
-        }
-        const reviewed = { ...previous, status: to, rejectReason: reason ?? null, reviewedAt: toTimestamp(getTime()) };
-        await updateBody(transaction, reviewed);
-        if (previous.status === 'pending' && to === 'approved') {
-          await insertMember(context, transaction, {
-            bodyId: previous.id,
-            email: previous.contactEmail,
-            role: 'body_admin',
-            language: previous.contactLanguage,
-            invitedBy: null,
-          });
-        }
-        return { body: reviewed, previousStatus: previous.status };
-      });
+      const { body, previousStatus } = await changeMembership(
+        context,
+        bodyId,
+        async transaction => {
+          const previous = (await findBody(transaction, bodyId))!;
+          if (!from.some(status => status === previous.status)) {
+            throw new ApiError(
+              'invalid_status_transition',
+              `${decision} requires status ${from.join(' or ')}, found ${previous.status}`,
+            );
+          }
+          const reviewed = {
+            ...previous,
+            status: to,
+            rejectReason: reason ?? null,
+            reviewedAt: toTimestamp(getTime()),
+          };
+          await updateBody(transaction, reviewed);
+          if (previous.status === 'pending' && to === 'approved') {
+            await insertMember(context, transaction, {
+              bodyId: previous.id,
+              email: previous.contactEmail,
+              role: 'body_admin',
+              language: previous.contactLanguage,
+              invitedBy: null,
+            });
+          }
+          return { body: reviewed, previousStatus: previous.status };
+        },
+      );
       await mail.sendNotification({
         to: body.contactEmail,
         language: body.contactLanguage,

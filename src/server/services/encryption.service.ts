@@ -28,7 +28,11 @@ export interface DataCipher {
 type MasterKeys = Pick<ServerConfig, 'masterKey' | 'previousMasterKey'>;
 
 /** Layout: IV, ciphertext, authentication tag. */
-function encryptBuffer(key: KeyObject | Buffer, rowIdentity: string, plaintext: Buffer | string): Buffer {
+function encryptBuffer(
+  key: KeyObject | Buffer,
+  rowIdentity: string,
+  plaintext: Buffer | string,
+): Buffer {
   const iv = randomBytes(IV_LENGTH);
   const cipher = createCipheriv(ALGORITHM, key, iv).setAAD(Buffer.from(rowIdentity));
   return Buffer.concat([iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
@@ -62,7 +66,8 @@ async function loadDataKey(database: Database, name: string, keys: MasterKeys): 
   let key = unwrapKey(keys.masterKey, rowIdentity, wrappedKey);
   if (!key && keys.previousMasterKey) {
     key = unwrapKey(keys.previousMasterKey, rowIdentity, wrappedKey);
-    if (key) await updateWrappedKey(database, name, encryptBuffer(keys.masterKey, rowIdentity, key));
+    if (key)
+      await updateWrappedKey(database, name, encryptBuffer(keys.masterKey, rowIdentity, key));
   }
   if (!key) {
     throw new StartupError(
@@ -77,10 +82,12 @@ export async function loadDataCipher(database: Database, keys: MasterKeys): Prom
   const encryptionKey = await loadDataKey(database, 'encryption', keys);
   const hashKey = await loadDataKey(database, 'keyed_hash', keys);
   return {
-    encryptJson: (rowIdentity, value) => encryptBuffer(encryptionKey, rowIdentity, JSON.stringify(value)),
+    encryptJson: (rowIdentity, value) =>
+      encryptBuffer(encryptionKey, rowIdentity, JSON.stringify(value)),
     decryptJson: (rowIdentity, ciphertext) =>
       JSON.parse(decryptBuffer(encryptionKey, rowIdentity, ciphertext).toString()),
-    decryptBytes: (rowIdentity, ciphertext) => decryptBuffer(encryptionKey, rowIdentity, ciphertext),
+    decryptBytes: (rowIdentity, ciphertext) =>
+      decryptBuffer(encryptionKey, rowIdentity, ciphertext),
     computeHash: (scope, value) =>
       createHmac('sha256', hashKey).update(`${scope}\0${value}`).digest('base64url'),
   };

@@ -41,9 +41,17 @@ function parseToken(data: RawData): string {
  * Serves `/sync/live`. Commits by this process are announced at once; commits by other instances
  * are found by polling the log heads, so that MySQL is the only shared state.
  */
-export function startLiveService(server: Server, context: ServiceContext, sessions: SessionService): LiveService {
+export function startLiveService(
+  server: Server,
+  context: ServiceContext,
+  sessions: SessionService,
+): LiveService {
   const { storage, commitEvents, logger, getTime } = context;
-  const socketServer = new WebSocketServer({ noServer: true, path: '/sync/live', maxPayload: MAX_MESSAGE_BYTES });
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: '/sync/live',
+    maxPayload: MAX_MESSAGE_BYTES,
+  });
   const subscriptions = new Map<WebSocket, Subscription>();
   const unresponsiveSockets = new WeakSet<WebSocket>();
   let nextSessionCheckMs = 0;
@@ -54,7 +62,8 @@ export function startLiveService(server: Server, context: ServiceContext, sessio
     for (const [socket, subscription] of subscriptions) {
       const known = subscription.head;
       const head = headByBodyId.get(known.bodyId) ?? known;
-      if (head.sequence <= known.sequence && head.membershipVersion <= known.membershipVersion) continue;
+      if (head.sequence <= known.sequence && head.membershipVersion <= known.membershipVersion)
+        continue;
       if (head.membershipVersion > known.membershipVersion) nextSessionCheckMs = 0;
       subscription.head = head;
       if (subscription.sessionId !== syncedSessionId) sendMessage(socket, 'sync_required');
@@ -64,7 +73,9 @@ export function startLiveService(server: Server, context: ServiceContext, sessio
   async function closeEndedSessions(): Promise<void> {
     nextSessionCheckMs = performance.now() + SESSION_CHECK_INTERVAL_MS;
     const entries = [...subscriptions];
-    const validIds = await sessions.filterValidSessionIds(entries.map(([, { sessionId }]) => sessionId));
+    const validIds = await sessions.filterValidSessionIds(
+      entries.map(([, { sessionId }]) => sessionId),
+    );
     for (const [socket, { sessionId, tokenExpiryMs }] of entries) {
       if (validIds.has(sessionId) && getTime() < tokenExpiryMs) continue;
       subscriptions.delete(socket);
@@ -92,7 +103,11 @@ export function startLiveService(server: Server, context: ServiceContext, sessio
       if (!session.body) throw new ApiError('forbidden', 'a platform admin has no change log');
       const head = (await findLogHeads(storage, [session.body.id]))[0]!;
       if (socket.readyState !== socket.OPEN) return;
-      subscriptions.set(socket, { sessionId: session.id, tokenExpiryMs: decodeJwt(token).exp! * 1000, head });
+      subscriptions.set(socket, {
+        sessionId: session.id,
+        tokenExpiryMs: decodeJwt(token).exp! * 1000,
+        head,
+      });
       // The WebSocket API of React Native exposes no pong frames, so clients ping with messages.
       socket.on('message', () => sendMessage(socket, 'pong'));
       sendMessage(socket, 'ready');
@@ -102,7 +117,10 @@ export function startLiveService(server: Server, context: ServiceContext, sessio
   }
 
   function acceptSocket(socket: WebSocket): void {
-    const timeout = setTimeout(() => socket.close(CLOSE_TRY_AGAIN_LATER), AUTHENTICATION_TIMEOUT_MS);
+    const timeout = setTimeout(
+      () => socket.close(CLOSE_TRY_AGAIN_LATER),
+      AUTHENTICATION_TIMEOUT_MS,
+    );
     socket.once('message', data => {
       clearTimeout(timeout);
       void subscribeSocket(socket, parseToken(data));
@@ -123,13 +141,18 @@ export function startLiveService(server: Server, context: ServiceContext, sessio
     }
   }
 
-  server.on('upgrade', (request, socket, head) => socketServer.handleUpgrade(request, socket, head, acceptSocket));
+  server.on('upgrade', (request, socket, head) =>
+    socketServer.handleUpgrade(request, socket, head, acceptSocket),
+  );
   commitEvents.on('logAppended', (head, syncedSessionId) => announceHeads([head], syncedSessionId));
   commitEvents.on('accessChanged', () => {
     nextSessionCheckMs = 0;
     void pollDatabase();
   });
-  const timers = [setInterval(pollDatabase, HEAD_POLL_INTERVAL_MS), setInterval(checkHeartbeats, HEARTBEAT_INTERVAL_MS)];
+  const timers = [
+    setInterval(pollDatabase, HEAD_POLL_INTERVAL_MS),
+    setInterval(checkHeartbeats, HEARTBEAT_INTERVAL_MS),
+  ];
 
   return {
     close() {

@@ -8,7 +8,12 @@ import {
 } from '@reliefmark/domain';
 import pLimit from 'p-limit';
 import { findLogPosition, listChangesAfter } from '../models/change.model';
-import { type BodyEvent, findEvent, listActionEntries, listEventsAfter } from '../models/event.model';
+import {
+  type BodyEvent,
+  findEvent,
+  listActionEntries,
+  listEventsAfter,
+} from '../models/event.model';
 import { findLogHeads, type LogHead } from '../models/logHead.model';
 import type { ServiceContext } from './context';
 
@@ -27,11 +32,18 @@ export type SerializedPull = Omit<PullResponse, 'changes'> & { changes: Buffer[]
 
 export interface PullService {
   pullChanges(bodyId: string, query: PullQuery): Promise<SerializedPull>;
-  listEvents(bodyId: string, afterId: string, limit: number): Promise<{ events: BodyEvent[]; nextCursor: string | null }>;
+  listEvents(
+    bodyId: string,
+    afterId: string,
+    limit: number,
+  ): Promise<{ events: BodyEvent[]; nextCursor: string | null }>;
   getEvent(bodyId: string, eventId: string): Promise<{ event: BodyEvent; actions: ActionEntry[] }>;
 }
 
-export function toCursor({ serverUpdatedAt, checkpoint }: Pick<LogHead, 'serverUpdatedAt' | 'checkpoint'>): SyncCursor | null {
+export function toCursor({
+  serverUpdatedAt,
+  checkpoint,
+}: Pick<LogHead, 'serverUpdatedAt' | 'checkpoint'>): SyncCursor | null {
   return checkpoint === null ? null : { since: toTimestamp(serverUpdatedAt), checkpoint };
 }
 
@@ -42,18 +54,26 @@ export function createPullService({ storage, getTime }: ServiceContext): PullSer
     async pullChanges(bodyId, { since, checkpoint, limit }) {
       const sinceMs = since ? Date.parse(since) : -1;
       const head = (await findLogHeads(storage, [bodyId]))[0]!;
-      const findPosition = async (stampMs: number): Promise<Omit<LogHead, 'bodyId' | 'membershipVersion'> | undefined> =>
+      const findPosition = async (
+        stampMs: number,
+      ): Promise<Omit<LogHead, 'bodyId' | 'membershipVersion'> | undefined> =>
         stampMs === head.serverUpdatedAt ? head : findLogPosition(storage, bodyId, stampMs);
 
       const start = since ? await findPosition(sinceMs) : undefined;
       if (checkpoint !== undefined && start?.checkpoint !== checkpoint) {
-        throw new ApiError('checkpoint_unknown', `no change has since ${since} and that checkpoint`);
+        throw new ApiError(
+          'checkpoint_unknown',
+          `no change has since ${since} and that checkpoint`,
+        );
       }
 
-      const readPage = (): ReturnType<typeof listChangesAfter> => listChangesAfter(storage, bodyId, sinceMs, limit);
+      const readPage = (): ReturnType<typeof listChangesAfter> =>
+        listChangesAfter(storage, bodyId, sinceMs, limit);
       const expectedRowCount = Math.min(limit, head.sequence - (start?.sequence ?? 0));
       const rows =
-        expectedRowCount === 0 ? [] : await (expectedRowCount > LARGE_PAGE_ROW_COUNT ? largePageQueue(readPage) : readPage());
+        expectedRowCount === 0
+          ? []
+          : await (expectedRowCount > LARGE_PAGE_ROW_COUNT ? largePageQueue(readPage) : readPage());
 
       const lastRow = rows.at(-1);
       const end = (lastRow ? await findPosition(lastRow.serverUpdatedAt) : start) ?? head;
@@ -83,7 +103,8 @@ export function createPullService({ storage, getTime }: ServiceContext): PullSer
         const actions = await listActionEntries(snapshot, bodyId, event.id);
         actions.sort(
           (first, second) =>
-            compareStrings(first.occurredAt, second.occurredAt) || compareStrings(first.createdAt, second.createdAt),
+            compareStrings(first.occurredAt, second.occurredAt) ||
+            compareStrings(first.createdAt, second.createdAt),
         );
         return { event, actions };
       }),

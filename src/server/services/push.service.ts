@@ -14,7 +14,12 @@ import {
   toTimestamp,
 } from '@reliefmark/domain';
 import pLimit, { type LimitFunction } from 'p-limit';
-import { appendChanges, findStoredChangeIds, listEventChanges, type LogEntry } from '../models/change.model';
+import {
+  appendChanges,
+  findStoredChangeIds,
+  listEventChanges,
+  type LogEntry,
+} from '../models/change.model';
 import { isRowDataError } from '../models/database';
 import { insertActionEntries, upsertEvents } from '../models/event.model';
 import { lockLogHead, type LogHead, updateLogHead } from '../models/logHead.model';
@@ -29,7 +34,11 @@ type PushOutcome = Omit<PushResponse, 'serverTime'>;
 
 export interface PushService {
   /** `cursor` is the sender's pull cursor; when it is the log head, the response has a receipt. */
-  pushChanges(session: MemberSession, items: unknown[], cursor?: SyncCursor | null): Promise<PushResponse>;
+  pushChanges(
+    session: MemberSession,
+    items: unknown[],
+    cursor?: SyncCursor | null,
+  ): Promise<PushResponse>;
 }
 
 /** Rewrites the `events` rows that `appended` touches, and inserts the new `action_entries`. */
@@ -40,11 +49,15 @@ async function updateProjection(
   appended: LoggedChange[],
 ): Promise<void> {
   const changesByEvent = groupChangesByEvent([...stored, ...appended]);
-  const folds = [...new Set(appended.map(getChangeEventId))].map(
-    eventId => foldChanges(changesByEvent.get(eventId)!)!,
+  const folds = [...new Set(appended.map(getChangeEventId))].map(eventId =>
+    foldChanges(changesByEvent.get(eventId)!)!,
   );
   const appendedIds = new Set(appended.map(change => change.id));
-  await upsertEvents(transaction, bodyId, folds.map(fold => fold.event));
+  await upsertEvents(
+    transaction,
+    bodyId,
+    folds.map(fold => fold.event),
+  );
   await insertActionEntries(
     transaction,
     bodyId,
@@ -52,7 +65,12 @@ async function updateProjection(
   );
 }
 
-export function createPushService({ storage, commitEvents, logger, getTime }: ServiceContext): PushService {
+export function createPushService({
+  storage,
+  commitEvents,
+  logger,
+  getTime,
+}: ServiceContext): PushService {
   // A body's pushes queue here instead of on the row lock, where each would hold a connection.
   const queueByBodyId = new Map<string, LimitFunction>();
 
@@ -60,16 +78,30 @@ export function createPushService({ storage, commitEvents, logger, getTime }: Se
     transaction: Storage,
     { user, body }: MemberSession,
     items: ParsedPushItem[],
-  ): Promise<Pick<PushOutcome, 'results'> & Pick<PushReceipt, 'stamps'> & { previousHead: LogHead; head: LogHead }> {
+  ): Promise<
+    Pick<PushOutcome, 'results'> &
+      Pick<PushReceipt, 'stamps'> & { previousHead: LogHead; head: LogHead }
+  > {
     const previousHead = await lockLogHead(transaction, body.id);
-    const storedChangeIds = await findStoredChangeIds(transaction, body.id, items.flatMap(item => item.id ?? []));
-    const eventIds = items.flatMap(({ change }) =>
-      change && !isEventCreate(change) && !storedChangeIds.has(change.id) ? getChangeEventId(change) : [],
+    const storedChangeIds = await findStoredChangeIds(
+      transaction,
+      body.id,
+      items.flatMap(item => item.id ?? []),
     );
-    const stored = eventIds.length > 0 ? await listEventChanges(transaction, body.id, [...new Set(eventIds)]) : [];
+    const eventIds = items.flatMap(({ change }) =>
+      change && !isEventCreate(change) && !storedChangeIds.has(change.id)
+        ? getChangeEventId(change)
+        : [],
+    );
+    const stored =
+      eventIds.length > 0
+        ? await listEventChanges(transaction, body.id, [...new Set(eventIds)])
+        : [];
     const { results, accepted } = evaluatePush(items, user, {
       storedChangeIds,
-      authorIdByEventId: new Map(stored.filter(isEventCreate).map(create => [create.id, create.authorId])),
+      authorIdByEventId: new Map(
+        stored.filter(isEventCreate).map(create => [create.id, create.authorId]),
+      ),
     });
 
     const stamps: PushReceipt['stamps'] = items.map(() => null);
@@ -81,7 +113,11 @@ export function createPushService({ storage, commitEvents, logger, getTime }: Se
       return {
         sequence: previousHead.sequence + offset + 1,
         serverUpdatedAt: firstStampMs + offset,
-        checkpoint: checkpoints.toString('hex', offset * CHECKPOINT_BYTES, (offset + 1) * CHECKPOINT_BYTES),
+        checkpoint: checkpoints.toString(
+          'hex',
+          offset * CHECKPOINT_BYTES,
+          (offset + 1) * CHECKPOINT_BYTES,
+        ),
         change: { ...change, authorId: user.id, serverUpdatedAt },
       };
     });
@@ -90,7 +126,12 @@ export function createPushService({ storage, commitEvents, logger, getTime }: Se
     const { change, ...lastPosition } = entries.at(-1)!;
     const head = { ...previousHead, ...lastPosition };
     await appendChanges(transaction, body.id, entries);
-    await updateProjection(transaction, body.id, stored, entries.map(entry => entry.change));
+    await updateProjection(
+      transaction,
+      body.id,
+      stored,
+      entries.map(entry => entry.change),
+    );
     await updateLogHead(transaction, head);
     return { results, stamps, previousHead, head };
   }
@@ -109,14 +150,24 @@ export function createPushService({ storage, commitEvents, logger, getTime }: Se
         cursor !== undefined &&
         cursor?.since === previousCursor?.since &&
         cursor?.checkpoint === previousCursor?.checkpoint;
-      if (head !== previousHead) commitEvents.emit('logAppended', head, wasAtHead ? session.id : null);
+      if (head !== previousHead)
+        commitEvents.emit('logAppended', head, wasAtHead ? session.id : null);
       if (!wasAtHead) return { results };
-      return { results, receipt: { stamps, cursor: toCursor(head), membershipVersion: head.membershipVersion } };
+      return {
+        results,
+        receipt: { stamps, cursor: toCursor(head), membershipVersion: head.membershipVersion },
+      };
     } catch (error) {
       if (!isRowDataError(error)) throw error;
       if (items.length <= 1) {
         logger.error({ error }, 'the database refused a change');
-        return { results: items.map(() => ({ ok: false, code: 'invalid_request', message: 'the database refused the item' })) };
+        return {
+          results: items.map(() => ({
+            ok: false,
+            code: 'invalid_request',
+            message: 'the database refused the item',
+          })),
+        };
       }
       // Bisection isolates the item whose row the database refuses.
       const middle = Math.ceil(items.length / 2);

@@ -1,11 +1,21 @@
 import { createRequire } from 'node:module';
-import { getEmailDomain, matchesAllowedDomain, type ReviewedBody, type ReviewWarning } from '@reliefmark/domain';
+import {
+  getEmailDomain,
+  matchesAllowedDomain,
+  type ReviewedBody,
+  type ReviewWarning,
+} from '@reliefmark/domain';
 import { type StoredBody, toBody } from '../models/body.model';
 
-const PUBLIC_MAIL_DOMAINS = new Set<string>(createRequire(import.meta.url)('email-providers/all.json'));
+const PUBLIC_MAIL_DOMAINS = new Set<string>(
+  createRequire(import.meta.url)('email-providers/all.json'),
+);
 
 function haveOverlap(firstDomain: string, secondDomain: string): boolean {
-  return matchesAllowedDomain(firstDomain, [secondDomain]) || matchesAllowedDomain(secondDomain, [firstDomain]);
+  return (
+    matchesAllowedDomain(firstDomain, [secondDomain]) ||
+    matchesAllowedDomain(secondDomain, [firstDomain])
+  );
 }
 
 /** Returns a function that annotates a body with the warnings for its reviewer. */

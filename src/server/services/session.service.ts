@@ -2,7 +2,12 @@ import { createSecretKey, randomUUID } from 'node:crypto';
 import { ApiError, type Body, type Session, toTimestamp, type User } from '@reliefmark/domain';
 import { jwtVerify, SignJWT } from 'jose';
 import { findBody, toBody } from '../models/body.model';
-import { findSessions, insertSession, revokeSession, type StoredSession } from '../models/session.model';
+import {
+  findSessions,
+  insertSession,
+  revokeSession,
+  type StoredSession,
+} from '../models/session.model';
 import { findUserByEmail, lockUser, updateLastContact } from '../models/user.model';
 import type { ServiceContext } from './context';
 
@@ -50,11 +55,15 @@ export function createSessionService(context: ServiceContext): SessionService {
 
   function getSessionError(session: StoredSession): ApiError | null {
     const isConfiguredAdmin = config.platformAdminEmails.includes(session.user.email);
-    const isValid = !session.isRevoked && isConfiguredAdmin === (session.user.role === 'platform_admin');
+    const isValid =
+      !session.isRevoked && isConfiguredAdmin === (session.user.role === 'platform_admin');
     return getAccountError(session) ?? (isValid ? null : createUnauthenticatedError());
   }
 
-  async function issueToken({ id, user, body }: RequestSession, isFirstSignIn: boolean): Promise<Session> {
+  async function issueToken(
+    { id, user, body }: RequestSession,
+    isFirstSignIn: boolean,
+  ): Promise<Session> {
     const issuedAt = Math.floor(getTime() / 1000);
     const token = await new SignJWT({ sid: id })
       .setProtectedHeader({ alg: 'HS256' })
@@ -68,8 +77,13 @@ export function createSessionService(context: ServiceContext): SessionService {
 
   return {
     async findSignInAccount(email) {
-      const user = await findUserByEmail(storage, email, config.platformAdminEmails.includes(email));
-      if (!user) throw new ApiError('user_not_found', 'email is not registered by an accredited body');
+      const user = await findUserByEmail(
+        storage,
+        email,
+        config.platformAdminEmails.includes(email),
+      );
+      if (!user)
+        throw new ApiError('user_not_found', 'email is not registered by an accredited body');
       const body = user.bodyId ? await findBody(storage, user.bodyId) : null;
       const account = { user, body: body && toBody(body) };
       const error = getAccountError(account);
@@ -117,7 +131,10 @@ export function createSessionService(context: ServiceContext): SessionService {
       if (error) throw error;
 
       const { id, user, body } = session;
-      if (!user.lastContactAt || nowMs - Date.parse(user.lastContactAt) > LAST_CONTACT_RESOLUTION_MS) {
+      if (
+        !user.lastContactAt ||
+        nowMs - Date.parse(user.lastContactAt) > LAST_CONTACT_RESOLUTION_MS
+      ) {
         await updateLastContact(storage, user.id, nowMs);
       }
       return { id, user, body };
@@ -125,7 +142,9 @@ export function createSessionService(context: ServiceContext): SessionService {
 
     async filterValidSessionIds(sessionIds) {
       const sessions = await findSessions(storage, sessionIds);
-      return new Set(sessions.filter(session => !getSessionError(session)).map(session => session.id));
+      return new Set(
+        sessions.filter(session => !getSessionError(session)).map(session => session.id),
+      );
     },
   };
 }

@@ -31,14 +31,21 @@ export interface SignInCodeService {
 /** Milliseconds until every limit admits another code; `codes` is newest first. */
 function getIssueDelayMs(codes: SignInCode[], ipHash: string, nowMs: number): number {
   const delays = ISSUE_LIMITS.map(({ maxCount, windowMs, isPerAddress }) => {
-    const limitingCode = codes.filter(code => !isPerAddress || code.ipHash === ipHash)[maxCount - 1];
+    const limitingCode = codes.filter(code => !isPerAddress || code.ipHash === ipHash)[
+      maxCount - 1
+    ];
     return limitingCode ? limitingCode.issuedAt + windowMs - nowMs : 0;
   });
   return Math.max(...delays);
 }
 
 /** Each transaction locks the user's row first, so that the limits hold across instances. */
-export function createSignInCodeService({ storage, mail, logger, getTime }: ServiceContext): SignInCodeService {
+export function createSignInCodeService({
+  storage,
+  mail,
+  logger,
+  getTime,
+}: ServiceContext): SignInCodeService {
   function hashCode(user: User, code: string): string {
     return storage.cipher.computeHash('sign_in_code', `${user.id}:${code}`);
   }
@@ -63,7 +70,9 @@ export function createSignInCodeService({ storage, mail, logger, getTime }: Serv
         if (activeCode) await updateSignInCode(transaction, activeCode.id, { codeHash: null });
         await deleteSignInCodes(
           transaction,
-          codes.filter(candidate => candidate.issuedAt < issuedAt - DAY_MS).map(expired => expired.id),
+          codes
+            .filter(candidate => candidate.issuedAt < issuedAt - DAY_MS)
+            .map(expired => expired.id),
         );
         await insertSignInCode(transaction, {
           id,
@@ -82,7 +91,9 @@ export function createSignInCodeService({ storage, mail, logger, getTime }: Serv
         // An undelivered code does not count against the quota, unless it was guessed at.
         await storage.runTransaction(async transaction => {
           await lockUser(transaction, user.id);
-          const issuedCode = (await listSignInCodes(transaction, user.id)).find(candidate => candidate.id === id);
+          const issuedCode = (await listSignInCodes(transaction, user.id)).find(
+            candidate => candidate.id === id,
+          );
           if (issuedCode?.failedAttemptCount === 0) await deleteSignInCodes(transaction, [id]);
         });
         throw new ApiError('unavailable', 'the SMTP server did not accept the sign-in code');
@@ -92,7 +103,9 @@ export function createSignInCodeService({ storage, mail, logger, getTime }: Serv
     async verifyCode(user, code) {
       const isAccepted = await storage.runTransaction(async transaction => {
         await lockUser(transaction, user.id);
-        const activeCode = (await listSignInCodes(transaction, user.id)).find(candidate => candidate.codeHash);
+        const activeCode = (await listSignInCodes(transaction, user.id)).find(
+          candidate => candidate.codeHash,
+        );
         if (!activeCode || getTime() >= activeCode.issuedAt + CODE_LIFETIME_MS) return false;
 
         const isMatch = activeCode.codeHash === hashCode(user, code);

@@ -11,7 +11,13 @@ import {
 } from '@reliefmark/domain';
 import { revokeUserSessions } from '../models/session.model';
 import type { Storage } from '../models/storage';
-import { insertUser, listBodyUsers, lockUser, type NewUser, updateUser } from '../models/user.model';
+import {
+  insertUser,
+  listBodyUsers,
+  lockUser,
+  type NewUser,
+  updateUser,
+} from '../models/user.model';
 import { changeMembership, type ServiceContext } from './context';
 import type { MemberSession, RequestSession } from './session.service';
 
@@ -24,7 +30,11 @@ export interface TeamService {
   updateProfile(session: RequestSession, update: ProfileUpdate): Promise<User>;
 }
 
-export async function insertMember(context: ServiceContext, transaction: Storage, member: NewUser): Promise<User> {
+export async function insertMember(
+  context: ServiceContext,
+  transaction: Storage,
+  member: NewUser,
+): Promise<User> {
   if (context.config.platformAdminEmails.includes(member.email)) {
     throw new ApiError('email_in_use', 'email is already registered');
   }
@@ -41,7 +51,13 @@ export function createTeamService(context: ServiceContext): TeamService {
   return {
     async ensurePlatformAdmins() {
       for (const email of config.platformAdminEmails) {
-        const admin: NewUser = { bodyId: null, email, role: 'platform_admin', language: 'en', invitedBy: null };
+        const admin: NewUser = {
+          bodyId: null,
+          email,
+          role: 'platform_admin',
+          language: 'en',
+          invitedBy: null,
+        };
         await insertUser(storage, admin, getTime()).catch((error: unknown) => {
           if (!(error instanceof ApiError && error.code === 'email_in_use')) throw error;
         });
@@ -62,9 +78,20 @@ export function createTeamService(context: ServiceContext): TeamService {
       }
       const { language } = inviter;
       const user = await changeMembership(context, body.id, transaction =>
-        insertMember(context, transaction, { bodyId: body.id, email, role, language, invitedBy: inviter.id }),
+        insertMember(context, transaction, {
+          bodyId: body.id,
+          email,
+          role,
+          language,
+          invitedBy: inviter.id,
+        }),
       );
-      await mail.sendNotification({ to: email, language, template: 'invitation', values: { bodyName: body.name } });
+      await mail.sendNotification({
+        to: email,
+        language,
+        template: 'invitation',
+        values: { bodyName: body.name },
+      });
       return user;
     },
 
@@ -76,7 +103,10 @@ export function createTeamService(context: ServiceContext): TeamService {
         }
         const user = { ...previous, ...update };
         await updateUser(transaction, user);
-        if (isActiveAdmin(previous) && !(await listBodyUsers(transaction, body.id)).some(isActiveAdmin)) {
+        if (
+          isActiveAdmin(previous) &&
+          !(await listBodyUsers(transaction, body.id)).some(isActiveAdmin)
+        ) {
           throw new ApiError('last_body_admin', 'a body must keep one active body_admin');
         }
         if (!user.active) await revokeUserSessions(transaction, user.id, getTime());

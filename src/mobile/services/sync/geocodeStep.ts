@@ -1,7 +1,11 @@
 import { hasSameCoordinates, type ReverseGeocodeResult } from '@reliefmark/domain';
 import { findChanges } from '../../database/changes';
 import { foldStoredChanges } from '../../database/events';
-import { deleteGeocodeRequests, type GeocodeRequest, listGeocodeRequests } from '../../database/geocodeRequests';
+import {
+  deleteGeocodeRequests,
+  type GeocodeRequest,
+  listGeocodeRequests,
+} from '../../database/geocodeRequests';
 import { type NewChange, queueChanges } from '../eventRecorder';
 import { classifySyncError, isTransientFailure, type SyncContext } from './syncContext';
 
@@ -13,7 +17,11 @@ async function lookUpAddresses(
 ): Promise<(ReverseGeocodeResult | null)[]> {
   try {
     const body = { points: requests.map(({ lat, lng }) => ({ lat, lng })) };
-    const data = await api.sendRequest<{ addresses: (ReverseGeocodeResult | null)[] }>('POST', '/geo/reverse', { body, signal });
+    const data = await api.sendRequest<{ addresses: (ReverseGeocodeResult | null)[] }>(
+      'POST',
+      '/geo/reverse',
+      { body, signal },
+    );
     return data.addresses;
   } catch (error) {
     const failure = classifySyncError(error);
@@ -27,7 +35,12 @@ export async function runGeocodeStep(context: SyncContext, signal: AbortSignal):
   const sentRequests = await context.database.read(listGeocodeRequests);
   if (sentRequests.length === 0) return false;
   const addresses = await lookUpAddresses(context, sentRequests, signal);
-  const answerByEventId = new Map(sentRequests.map((request, index) => [request.eventId, { ...request, address: addresses[index] }]));
+  const answerByEventId = new Map(
+    sentRequests.map((request, index) => [
+      request.eventId,
+      { ...request, address: addresses[index] },
+    ]),
+  );
 
   await context.database.write(async transaction => {
     // A request whose pin moved during the lookup stays for the next batch.
@@ -40,9 +53,18 @@ export async function runGeocodeStep(context: SyncContext, signal: AbortSignal):
     const folds = foldStoredChanges(await findChanges(transaction, 'event_id', answeredIds));
     const updates = folds.flatMap(({ event }): NewChange[] => {
       const { address, lat, lng } = answerByEventId.get(event.id)!;
-      if (!address || event.deleted || event.address || !hasSameCoordinates(event, { lat, lng })) return [];
+      if (!address || event.deleted || event.address || !hasSameCoordinates(event, { lat, lng }))
+        return [];
       const geocodedAddress = { text: address.text, precision: address.precision, lat, lng };
-      return [{ id: context.ids.createUuid(), entity: 'event', entityId: event.id, op: 'update', payload: { geocodedAddress } }];
+      return [
+        {
+          id: context.ids.createUuid(),
+          entity: 'event',
+          entityId: event.id,
+          op: 'update',
+          payload: { geocodedAddress },
+        },
+      ];
     });
     await queueChanges(transaction, context, updates);
   });

@@ -13,14 +13,24 @@ import {
 /** Pulls and stores one page. */
 export type PullStep = (signal: AbortSignal) => Promise<LogProgress>;
 
-export function createPullStep({ api, database, pulledPages, serverClock, status, userId }: SyncContext): PullStep {
+export function createPullStep({
+  api,
+  database,
+  pulledPages,
+  serverClock,
+  status,
+  userId,
+}: SyncContext): PullStep {
   let limit = MAX_PULL_LIMIT;
 
   async function fetchPage(cursor: SyncCursor | null, signal: AbortSignal): Promise<PullResponse> {
     try {
       const options = { query: { ...cursor, limit }, signal, idleTimeoutMs: SYNC_IDLE_TIMEOUT_MS };
       const page = await api.sendRequest<PullResponse>('GET', '/sync/pull', options);
-      const isPage = Array.isArray(page.changes) && typeof page.hasMore === 'boolean' && page.cursor !== undefined;
+      const isPage =
+        Array.isArray(page.changes) &&
+        typeof page.hasMore === 'boolean' &&
+        page.cursor !== undefined;
       assertValidResponse(isPage, page.serverTime, '/sync/pull');
       limit = Math.min(MAX_PULL_LIMIT, limit * 2);
       return page;
@@ -31,13 +41,17 @@ export function createPullStep({ api, database, pulledPages, serverClock, status
         status.setState({ download: null });
         return fetchPage(null, signal);
       }
-      if (!signal.aborted && isTransientFailure(classifySyncError(error))) limit = Math.max(1, Math.floor(limit / 2));
+      if (!signal.aborted && isTransientFailure(classifySyncError(error)))
+        limit = Math.max(1, Math.floor(limit / 2));
       throw error;
     }
   }
 
   return async signal => {
-    const page = await fetchPage(await database.read(executor => readMetadata(executor, 'cursor')), signal);
+    const page = await fetchPage(
+      await database.read(executor => readMetadata(executor, 'cursor')),
+      signal,
+    );
     const { hasMore, membershipVersion, serverTime } = page;
     const clockSample = serverClock.recordServerTime(serverTime);
     const { newChanges, requeuedCount } = await database.write(async transaction => {

@@ -37,10 +37,19 @@ function toPushItem({ change }: StoredChange): Change {
 
 function limitBatchLength(batch: StoredChange[]): StoredChange[] {
   let length = 0;
-  return batch.filter((item, index) => (length += JSON.stringify(item.change).length) <= MAX_BATCH_LENGTH || index === 0);
+  return batch.filter(
+    (item, index) =>
+      (length += JSON.stringify(item.change).length) <= MAX_BATCH_LENGTH || index === 0,
+  );
 }
 
-export function createPushStep({ api, database, serverClock, status, userId }: SyncContext): PushStep {
+export function createPushStep({
+  api,
+  database,
+  serverClock,
+  status,
+  userId,
+}: SyncContext): PushStep {
   let batchLimit = MAX_PUSH_ITEMS;
 
   async function sendBatch(body: PushRequest, signal: AbortSignal): Promise<PushResponse> {
@@ -55,7 +64,10 @@ export function createPushStep({ api, database, serverClock, status, userId }: S
     return response;
   }
 
-  async function storeResponse(batch: StoredChange[], { results, receipt, serverTime }: PushResponse): Promise<PushOutcome> {
+  async function storeResponse(
+    batch: StoredChange[],
+    { results, receipt, serverTime }: PushResponse,
+  ): Promise<PushOutcome> {
     const clockSample = serverClock.recordServerTime(serverTime);
     const progress = await database.write(async transaction => {
       const hasNoStamp = (_: unknown, index: number): boolean => !receipt?.stamps[index];
@@ -80,21 +92,32 @@ export function createPushStep({ api, database, serverClock, status, userId }: S
     const failure = classifySyncError(error);
     const { code, message, status: httpStatus } = error as ApiError;
     if (failure === 'refused' || (httpStatus === 413 && batch.length === 1)) {
-      await database.write(transaction => storePushResults(transaction, batch, batch.map(() => ({ ok: false, code, message }))));
+      await database.write(transaction =>
+        storePushResults(
+          transaction,
+          batch,
+          batch.map(() => ({ ok: false, code, message })),
+        ),
+      );
       return { progress: null };
     }
     if (isTransientFailure(failure)) {
       batchLimit = Math.max(1, Math.floor(batch.length / 2));
       const changeIds = batch.map(item => item.change.id);
       await database.write(transaction =>
-        recordFailedAttempt(transaction, changeIds, { code: failure === 'network' ? 'network_failure' : code, message }),
+        recordFailedAttempt(transaction, changeIds, {
+          code: failure === 'network' ? 'network_failure' : code,
+          message,
+        }),
       );
     }
     throw error;
   }
 
   return async signal => {
-    const batch = limitBatchLength(await database.read(executor => listPushBatch(executor, batchLimit)));
+    const batch = limitBatchLength(
+      await database.read(executor => listPushBatch(executor, batchLimit)),
+    );
     if (batch.length === 0) return null;
     const cursor = await database.read(executor => readMetadata(executor, 'cursor'));
 

@@ -61,7 +61,8 @@ export interface LogProgress {
 
 export function classifySyncError(error: unknown): SyncFailure {
   if (error instanceof NetworkError) return 'network';
-  if (!(error instanceof ApiError)) return error instanceof StorageError ? error.failure : 'unavailable';
+  if (!(error instanceof ApiError))
+    return error instanceof StorageError ? error.failure : 'unavailable';
   if (error.status === 401) return 'unauthenticated';
   if (error.status === 429) return 'rate_limited';
   if (isAccessRevokedCode(error.code)) return 'access_revoked';

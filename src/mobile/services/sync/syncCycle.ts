@@ -4,7 +4,13 @@ import { type Backoff, createBackoff } from './backoff';
 import { runGeocodeStep } from './geocodeStep';
 import { createPullStep } from './pullStep';
 import { createPushStep } from './pushStep';
-import { classifySyncError, isTransientFailure, type LogProgress, type SyncContext, type SyncFailure } from './syncContext';
+import {
+  classifySyncError,
+  isTransientFailure,
+  type LogProgress,
+  type SyncContext,
+  type SyncFailure,
+} from './syncContext';
 
 /** Bounds a cycle against a server that acknowledges changes and then does not list them. */
 const MAX_REQUEUE_ROUNDS = 3;
@@ -24,7 +30,10 @@ export interface SyncCycle {
   resetBackoff(): void;
 }
 
-export function createSyncCycle(context: SyncContext, { clock, refreshAccount, onBackoffElapsed }: SyncCycleDependencies): SyncCycle {
+export function createSyncCycle(
+  context: SyncContext,
+  { clock, refreshAccount, onBackoffElapsed }: SyncCycleDependencies,
+): SyncCycle {
   const { serverClock, status } = context;
   const pushBatch = createPushStep(context);
   const pullPage = createPullStep(context);
@@ -90,7 +99,10 @@ export function createSyncCycle(context: SyncContext, { clock, refreshAccount, o
         const failure = classifySyncError(error);
         if (isTransientFailure(failure)) pullBackoff.start();
         if (failure === 'rate_limited') {
-          startBackoff(rateLimitBackoff, 1000 * Math.min((error as ApiError).retryAfterSeconds!, MAX_RETRY_AFTER_SECONDS));
+          startBackoff(
+            rateLimitBackoff,
+            1000 * Math.min((error as ApiError).retryAfterSeconds!, MAX_RETRY_AFTER_SECONDS),
+          );
         }
         status.setState({ failure });
       }

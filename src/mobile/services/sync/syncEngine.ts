@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StoredChange } from '../../database/changes';
 import { readMetadata } from '../../database/metadata';
-import { countOutboxItems, discardOutboxItem, listOutboxItems, retryOutboxItems } from '../../database/outbox';
+import {
+  countOutboxItems,
+  discardOutboxItem,
+  listOutboxItems,
+  retryOutboxItems,
+} from '../../database/outbox';
 import type { CoreAdapters, NetworkState } from '../../platform/adapters';
 import { createEmitter } from '../../platform/emitter';
 import type { Unsubscribe } from '../../platform/system';
@@ -32,7 +37,11 @@ export type SyncEngineDependencies = Omit<SyncContext, 'status' | 'pulledPages' 
   Pick<SyncCycleDependencies, 'refreshAccount'> & { adapters: CoreAdapters };
 
 /** Decides when a cycle runs; `createSyncCycle` decides what it does. */
-export async function createSyncEngine({ adapters, refreshAccount, ...dependencies }: SyncEngineDependencies): Promise<SyncEngine> {
+export async function createSyncEngine({
+  adapters,
+  refreshAccount,
+  ...dependencies
+}: SyncEngineDependencies): Promise<SyncEngine> {
   const { appState, clock, ids, network, push } = adapters;
   const { database } = dependencies;
   const storedStatus = await database.read(async executor => ({
@@ -92,7 +101,11 @@ export async function createSyncEngine({ adapters, refreshAccount, ...dependenci
   }
 
   function handleNetworkState(state: NetworkState): void {
-    if (state.isConnected === networkState.isConnected && state.connectionType === networkState.connectionType) return;
+    if (
+      state.isConnected === networkState.isConnected &&
+      state.connectionType === networkState.connectionType
+    )
+      return;
     networkState = state;
     status.setState({ isOnline: state.isConnected });
     // A request on the previous network would otherwise hang until its timeout.
@@ -127,7 +140,8 @@ export async function createSyncEngine({ adapters, refreshAccount, ...dependenci
       cycle.resetBackoff();
       void requestCycle();
     },
-    discardItem: changeId => database.write(transaction => discardOutboxItem(transaction, changeId)),
+    discardItem: changeId =>
+      database.write(transaction => discardOutboxItem(transaction, changeId)),
     onPulledPage: pulledPages.subscribe,
     async stop() {
       isRunning = false;

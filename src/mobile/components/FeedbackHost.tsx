@@ -1,0 +1,145 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useRuntime } from '../hooks/useRuntime';
+import type { FeedbackState } from '../stores/feedbackStore';
+import { createThemedStyles, RADIUS, SHADOW, SPACING, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { Button, ButtonRow } from './Button';
+import { Icon } from './Icon';
+
+/** Below the header and the map's chips, where neither the keyboard nor a thumb covers it. */
+const TOAST_TOP_OFFSET = 80;
+
+function Toast({ message, tone }: NonNullable<FeedbackState['toast']>): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { fill, label } = tone === 'error' ? colors.danger : colors.toast;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View style={[styles.toastContainer, { top: insets.top + TOAST_TOP_OFFSET }]}>
+      <View
+        role={tone === 'error' ? 'alert' : 'status'}
+        style={[styles.toast, { backgroundColor: fill }]}
+      >
+        <Icon glyph={tone === 'error' ? CircleAlert : CircleCheck} color={label} />
+        <AppText variant="secondary" weight="medium" color={label} style={styles.toastText}>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  resolve,
+}: NonNullable<FeedbackState['dialog']>): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => resolve(false)}
+    >
+      <View style={styles.scrim}>
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.dialogContent}>
+          <AppText role="heading" variant="header">
+            {title}
+          </AppText>
+          <AppText tone="label" style={styles.dialogMessage}>
+            {message}
+          </AppText>
+          <ButtonRow>
+            <Button
+              isFlexible
+              variant="outline"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => resolve(false)}
+            />
+            <Button
+              isFlexible
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => resolve(true)}
+            />
+          </ButtonRow>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+/**
+ * Draws the toast and the confirmation dialog. The app root and each modal mount one, because
+ * iOS presents a modal only from the topmost one, and a modal covers the root's toast.
+ */
+export function FeedbackHost(): ReactNode {
+  const hostId = useId();
+  const { feedback } = useRuntime().stores;
+  const { toast, dialog, hostIds } = useStore(feedback);
+
+  useEffect(() => {
+    feedback.setState(state => ({ hostIds: [...state.hostIds, hostId] }));
+    return () =>
+      feedback.setState(state => ({ hostIds: state.hostIds.filter(id => id !== hostId) }));
+  }, [feedback, hostId]);
+
+  if (hostIds[hostIds.length - 1] !== hostId) return null;
+  return (
+    <>
+      {toast && <Toast {...toast} />}
+      {dialog && <ConfirmationDialog {...dialog} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toastContainer: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+    boxShadow: SHADOW.floating,
+  },
+  toastText: { flexShrink: 1 },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '88%',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  dialogContent: { gap: SPACING.sm, padding: SPACING.xl },
+  dialogMessage: { marginBottom: SPACING.md },
+}));

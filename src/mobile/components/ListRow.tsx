@@ -1,0 +1,68 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorPair } from '../theme/palette';
+import { SIZE, SPACING, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { Icon, type IconGlyph } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Touchable, type TouchableProps } from './Touchable';
+
+/** Above this text scale the decorative icon gives its width to the text. */
+const MAX_ICON_TEXT_SCALE = 1.5;
+
+interface ListRowProps extends PropsWithChildren, Pick<TouchableProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconGlyph;
+  iconColors?: ColorPair;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconColors,
+  trailing,
+  onPress,
+  children,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
+  const { colors, textScale } = useTheme();
+  const content = (
+    <>
+      {icon && textScale <= MAX_ICON_TEXT_SCALE && <IconCircle icon={icon} colors={iconColors} />}
+      <View style={styles.text}>
+        <AppText weight="bold">{title}</AppText>
+        {subtitle ? (
+          <AppText variant="secondary" tone="secondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing ?? (onPress && <Icon glyph={ChevronRight} color={colors.text.secondary} />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable {...accessibilityProps} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});

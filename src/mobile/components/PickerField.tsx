@@ -1,0 +1,100 @@
+import { Picker } from '@react-native-picker/picker';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SIZE, SPACING, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { ControlFrame, FormField, type FormFieldProps } from './FormField';
+import { Icon } from './Icon';
+import { ModalSheet } from './ModalSheet';
+import { type Option, OptionList } from './OptionList';
+import { Touchable } from './Touchable';
+
+interface PickerFieldProps<Value> extends FormFieldProps {
+  value: Value | null;
+  options: readonly Option<Value>[];
+  onChange(value: Value): void;
+}
+
+/**
+ * The app draws the closed field, and a transparent system picker over it opens the options. The
+ * iOS picker is an inline wheel, which is hard to set in gloves, so iOS gets a sheet of rows.
+ */
+export function PickerField<Value extends string>({
+  value,
+  options,
+  onChange,
+  ...fieldProps
+}: PickerFieldProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isActive, setIsActive] = useState(false);
+  const { label, error } = fieldProps;
+  const valueLabel = options.find(option => option.value === value)?.label ?? t('common.choose');
+  const usesSheet = Platform.OS === 'ios';
+
+  return (
+    <FormField {...fieldProps}>
+      <ControlFrame isFocused={isActive} hasError={Boolean(error)}>
+        <View aria-hidden style={styles.value}>
+          <AppText tone={value ? 'primary' : 'secondary'} style={styles.valueText}>
+            {valueLabel}
+          </AppText>
+          <Icon glyph={ChevronDown} color={colors.text.secondary} />
+        </View>
+        {usesSheet ? (
+          <Touchable
+            role="combobox"
+            aria-label={label}
+            aria-valuetext={valueLabel}
+            onPress={() => setIsActive(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Picker<Value | ''>
+            aria-label={label}
+            accessibilityLabel={label}
+            prompt={label}
+            selectedValue={value ?? ''}
+            onValueChange={selected => selected && onChange(selected)}
+            onFocus={() => setIsActive(true)}
+            onBlur={() => setIsActive(false)}
+            style={styles.picker}
+          >
+            {value ? null : <Picker.Item value="" label={t('common.choose')} enabled={false} />}
+            {options.map(option => (
+              <Picker.Item key={option.value} value={option.value} label={option.label} />
+            ))}
+          </Picker>
+        )}
+      </ControlFrame>
+      {usesSheet && isActive && (
+        <ModalSheet title={label} onClose={() => setIsActive(false)}>
+          <OptionList
+            label={label}
+            options={options}
+            selectedValues={value ? [value] : []}
+            onPress={selected => {
+              setIsActive(false);
+              onChange(selected);
+            }}
+          />
+        </ModalSheet>
+      )}
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: {
+    flex: 1,
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
+  valueText: { flex: 1 },
+  picker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+});

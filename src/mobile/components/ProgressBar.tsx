@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, RADIUS } from '../theme/theme';
+
+interface ProgressBarProps {
+  /** The accessible name. */
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.chipBorder,
+  },
+  fill: { height: '100%', borderRadius: RADIUS.full, backgroundColor: colors.primary.fill },
+}));

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
+
+export function EventDetailScreen(): ReactNode {
+  return <Screen title="EventDetail" />;
+}
