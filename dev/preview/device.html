@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Reliefmark</title>
+    <link rel="icon" href="./favicon.svg" />
+    <style>
+      html,
+      body,
+      main {
+        height: 100%;
+        margin: 0;
+      }
+      main {
+        display: flex;
+        flex-direction: column;
+        overflow: hidden;
+        font-family: system-ui, sans-serif;
+      }
+      select {
+        cursor: pointer;
+        font-size: 16px;
+      }
+    </style>
+  </head>
+  <body>
+    <main></main>
+    <script type="module" src="./device.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,77 @@
+import type { NetworkMonitor, NetworkState } from '../../../src/mobile/platform/adapters';
+import { createEmitter } from '../../../src/mobile/platform/emitter';
+import {
+  createAxiosTransport,
+  type HttpResponse,
+  type HttpTransport,
+} from '../../../src/mobile/platform/http';
+import {
+  createWebSocketPushService,
+  type PushMessage,
+  type PushService,
+} from '../../../src/mobile/platform/push';
+import type { Clock } from '../../../src/mobile/platform/system';
+import { type DeviceControlStore, subscribeToDeviceCommands } from '../deviceControls';
+
+const FAILURE_RESPONSES: Record<'unavailable' | 'captive_portal', HttpResponse> = {
+  unavailable: {
+    status: 503,
+    body: JSON.stringify({
+      success: false,
+      code: 'unavailable',
+      message: 'simulated server failure',
+    }),
+  },
+  captive_portal: { status: 200, body: '<!doctype html><title>Wi-Fi sign-in</title>' },
+};
+
+export function createNetworkMonitor(controls: DeviceControlStore): NetworkMonitor {
+  const changes = createEmitter<NetworkState>();
+
+  function readState(): NetworkState {
+    const { isAirplaneMode, connectionType } = controls.getState();
+    const isConnected = navigator.onLine && !isAirplaneMode;
+    return { isConnected, connectionType: isConnected ? connectionType : 'none' };
+  }
+
+  let state = readState();
+  function updateState(): void {
+    if (readState().connectionType !== state.connectionType) changes.emit((state = readState()));
+  }
+  controls.subscribe(updateState);
+  window.addEventListener('online', updateState);
+  window.addEventListener('offline', updateState);
+  return { getState: () => state, subscribe: changes.subscribe };
+}
+
+/** The production transport, behind the airplane switch and the simulated server failures. */
+export function createControlledTransport(controls: DeviceControlStore): HttpTransport {
+  const transport = createAxiosTransport();
+  return {
+    async sendRequest(request) {
+      const { isAirplaneMode, serverFailure } = controls.getState();
+      if (isAirplaneMode) throw new Error('isAirplaneMode is true');
+      if (serverFailure === 'none') return transport.sendRequest(request);
+      if (serverFailure !== 'no_response') return FAILURE_RESPONSES[serverFailure];
+      return new Promise((_resolve, reject) =>
+        request.signal.addEventListener('abort', () => reject(request.signal.reason)),
+      );
+    },
+  };
+}
+
+/** The production WebSocket service, plus the messages that the dev panel injects. */
+export function createControlledPushService(
+  deviceName: string,
+  serverUrl: string,
+  clock: Clock,
+): PushService {
+  const service = createWebSocketPushService(serverUrl, clock);
+  const messages = createEmitter<PushMessage>();
+  service.onMessage(messages.emit);
+  subscribeToDeviceCommands(
+    deviceName,
+    ({ type }) => type === 'push_message' && messages.emit({ type: 'sync_required' }),
+  );
+  return { ...service, onMessage: messages.subscribe };
+}
