@@ -9,8 +9,10 @@ import { createBodiesRouter } from './routes/bodies.routes';
 import { createEventsRouter } from './routes/events.routes';
 import { createGeoRouter } from './routes/geo.routes';
 import { createHealthRouter } from './routes/health.routes';
+import { createPasskeysRouter } from './routes/passkeys.routes';
 import { createSyncRouter } from './routes/sync.routes';
 import { createUsersRouter } from './routes/users.routes';
+import { createWellKnownRouter } from './routes/wellKnown.routes';
 import type { Services } from './services';
 
 export function createApp(services: Services): Express {
@@ -29,9 +31,11 @@ export function createApp(services: Services): Express {
     createGeoRouter(services),
     createEventsRouter(services),
     createAuthRouter(services),
+    createPasskeysRouter(services),
     createUsersRouter(services),
     createBodiesRouter(services),
     createHealthRouter(services),
+    createWellKnownRouter(services),
   );
   app.use(request => {
     throw new ApiError('not_found', `no route matches this ${request.method} request`);

@@ -5,6 +5,7 @@ import { parseJsonBody } from '../middleware/json.middleware';
 import { getClientAddress, limitRequestRate } from '../middleware/rateLimit.middleware';
 import { ALL_ROLES, getRequestSession, requireRole } from '../middleware/session.middleware';
 import type { Services } from '../services';
+import { assertionSchema } from './credentialSchemas';
 import { getRequestLanguage, sendData } from './http';
 
 const startSchema = z.object({ email: emailSchema, method: z.literal('code').optional() });
@@ -12,16 +13,20 @@ const codeSchema = z.object({
   email: emailSchema,
   code: z.string().max(64).overwrite(normalizeSignInCode),
 });
+const passkeySchema = z.object({ email: emailSchema, credential: assertionSchema });
 
-export function createAuthRouter({ sessions, signInCodes }: Services): Router {
+export function createAuthRouter({ passkeys, sessions, signInCodes }: Services): Router {
   const router = Router();
   const requireSession = requireRole(sessions, ALL_ROLES);
   // Admits 150 phones behind one address with 20 requests each.
   const limitSignInRate = limitRequestRate({ limit: 3000, windowMs: 15 * 60_000 });
 
   router.post('/auth/start', limitSignInRate, parseJsonBody(), async (request, response) => {
-    const { email } = startSchema.parse(request.body);
+    const { email, method } = startSchema.parse(request.body);
     const { user } = await sessions.findSignInAccount(email);
+    const options = method === 'code' ? null : await passkeys.createSignInOptions(user);
+    if (options) return sendData(response, { method: 'passkey', options });
+
     // Until the first sign-in the stored language is only the inviter's.
     const language = user.lastContactAt
       ? user.language
@@ -36,6 +41,18 @@ export function createAuthRouter({ sessions, signInCodes }: Services): Router {
     await signInCodes.verifyCode(account.user, code);
     sendData(response, await sessions.createSession(account));
   });
+
+  router.post(
+    '/auth/passkey/verify',
+    limitSignInRate,
+    parseJsonBody(),
+    async (request, response) => {
+      const { email, credential } = passkeySchema.parse(request.body);
+      const account = await sessions.findSignInAccount(email);
+      await passkeys.verifyAssertion(account.user, credential);
+      sendData(response, await sessions.createSession(account));
+    },
+  );
 
   router.post('/auth/refresh', requireSession, async (request, response) => {
     sendData(response, await sessions.refreshSession(getRequestSession(request)));

@@ -1,5 +1,6 @@
 import { type AccreditationService, createAccreditationService } from './accreditation.service';
 import type { ServiceContext } from './context';
+import { createPasskeyService, type PasskeyService } from './passkey.service';
 import { createPullService, type PullService } from './pull.service';
 import { createPushService, type PushService } from './push.service';
 import { createSessionService, type SessionService } from './session.service';
@@ -9,6 +10,7 @@ import { createTeamService, type TeamService } from './team.service';
 export interface Services {
   context: ServiceContext;
   accreditation: AccreditationService;
+  passkeys: PasskeyService;
   pull: PullService;
   push: PushService;
   sessions: SessionService;
@@ -20,6 +22,7 @@ export function createServices(context: ServiceContext): Services {
   return {
     context,
     accreditation: createAccreditationService(context),
+    passkeys: createPasskeyService(context),
     pull: createPullService(context),
     push: createPushService(context),
     sessions: createSessionService(context),
