@@ -72,6 +72,12 @@ export interface User {
 /** A row of `GET /users`. Only a body admin receives `email`. */
 export type Member = Omit<User, 'email'> & { email?: string };
 
+export interface Passkey {
+  id: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+}
+
 export interface Session {
   token: string;
   user: User;

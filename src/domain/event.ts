@@ -34,6 +34,8 @@ export type OccupancyType = (typeof OCCUPANCY_TYPES)[number];
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 export type Severity = (typeof SEVERITY_LEVELS)[number];
 
+/** Events at or above this severity count as severe. */
+export const MIN_SEVERE_LEVEL = 4;
 export const MAX_HOMELESS_COUNT = 100_000;
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_ADDRESS_LENGTH = 300;

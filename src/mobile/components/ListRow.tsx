@@ -18,6 +18,8 @@ interface ListRowProps extends PropsWithChildren, Pick<TouchableProps, 'role' | 
   iconColors?: ColorPair;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** For a row of many lines, whose icon belongs beside the first. */
+  isTopAligned?: boolean;
   onPress?(): void;
 }
 
@@ -27,11 +29,13 @@ export function ListRow({
   icon,
   iconColors,
   trailing,
+  isTopAligned,
   onPress,
   children,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const { colors, textScale } = useTheme();
+  const style = [styles.row, isTopAligned && styles.topAlignedRow];
   const content = (
     <>
       {icon && textScale <= MAX_ICON_TEXT_SCALE && <IconCircle icon={icon} colors={iconColors} />}
@@ -48,11 +52,11 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable {...accessibilityProps} onPress={onPress} style={styles.row}>
+    <Touchable {...accessibilityProps} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={style}>{content}</View>
   );
 }
 
@@ -64,5 +68,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  topAlignedRow: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });

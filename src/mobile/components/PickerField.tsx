@@ -7,8 +7,8 @@ import { SIZE, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { ControlFrame, FormField, type FormFieldProps } from './FormField';
 import { Icon } from './Icon';
-import { ModalSheet } from './ModalSheet';
-import { type Option, OptionList } from './OptionList';
+import type { Option } from './OptionList';
+import { OptionSheet } from './OptionSheet';
 import { Touchable } from './Touchable';
 
 interface PickerFieldProps<Value> extends FormFieldProps {
@@ -70,17 +70,13 @@ export function PickerField<Value extends string>({
         )}
       </ControlFrame>
       {usesSheet && isActive && (
-        <ModalSheet title={label} onClose={() => setIsActive(false)}>
-          <OptionList
-            label={label}
-            options={options}
-            selectedValues={value ? [value] : []}
-            onPress={selected => {
-              setIsActive(false);
-              onChange(selected);
-            }}
-          />
-        </ModalSheet>
+        <OptionSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsActive(false)}
+        />
       )}
     </FormField>
   );

@@ -15,7 +15,7 @@ export function Pill({ label, colors, icon }: PillProps): ReactNode {
   return (
     <View style={[styles.pill, { backgroundColor: colors.fill }]}>
       {icon && <Icon glyph={icon} color={colors.label} size={14} />}
-      <AppText variant="caption" weight="bold" color={colors.label}>
+      <AppText variant="caption" weight="bold" color={colors.label} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -23,7 +23,9 @@ export function Pill({ label, colors, icon }: PillProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   pill: {
+    maxWidth: '100%',
     minHeight: 28,
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconGlyph } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useNotificationSetup } from '../hooks/useNotificationSetup';
 import { useAccount } from '../hooks/useSession';
 import { EventListScreen } from '../screens/eventList/EventListScreen';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -82,6 +83,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export function TabNavigator(): ReactNode {
   const { role } = useAccount().user;
+  useNotificationSetup(role !== 'platform_admin');
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {role === 'platform_admin' ? (

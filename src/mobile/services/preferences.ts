@@ -14,6 +14,7 @@ const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   textScale: z.literal(TEXT_SCALES).catch(1),
   hasSeenOfflineMapOffer: z.boolean().catch(false),
+  hasRequestedNotificationPermission: z.boolean().catch(false),
   notifyNewEvents: z.boolean().catch(true),
   notifySevereOnly: z.boolean().catch(false),
   notifyOwnEventActivity: z.boolean().catch(true),

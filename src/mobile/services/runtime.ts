@@ -3,7 +3,12 @@ import type { AppConfig } from '../config/appConfig';
 import type { PlatformAdapters } from '../platform/adapters';
 import { type ApiClient, type ApiClientDependencies, createApiClient } from './apiClient';
 import { createI18n, resolveLocale } from './localization';
+import {
+  startWorkspaceNotifications,
+  type WorkspaceNotifications,
+} from './notifications/workspaceNotifications';
 import { createPreferenceService, type PreferenceService } from './preferences';
+import { reportLanguage } from './profile';
 import { createSessionManager, type SessionManager } from './sessionManager';
 
 /** The app without its user interface. The screens and the background task share one instance. */
@@ -37,6 +42,24 @@ export function createRuntime(adapters: PlatformAdapters, config: AppConfig): Ru
     getHeaders: () => ({ 'Accept-Language': i18n.language }),
   };
   const sessions = createSessionManager(adapters, client);
+  let notifications: WorkspaceNotifications | null = null;
+
+  function reportCurrentLanguage(): void {
+    const state = sessions.state.getState();
+    if ('session' in state && adapters.network.getState().isConnected)
+      reportLanguage(state.session, i18n.language);
+  }
+  i18n.on('languageChanged', reportCurrentLanguage);
+
+  sessions.state.subscribe(state => {
+    reportCurrentLanguage();
+    notifications?.stop();
+    notifications =
+      state.phase === 'member'
+        ? startWorkspaceNotifications(state.workspace, { adapters, i18n, preferences })
+        : null;
+  });
+
   // Unreadable preferences leave the defaults in place.
   const startup = preferences
     .loadPreferences()
@@ -46,6 +69,7 @@ export function createRuntime(adapters: PlatformAdapters, config: AppConfig): Ru
     await startup;
     const state = sessions.state.getState();
     if (state.phase === 'member') await state.workspace.sync.requestCycle();
+    await notifications?.waitUntilIdle();
   });
 
   return { adapters, config, i18n, preferences, publicApi: createApiClient(client), sessions };
