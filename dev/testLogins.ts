@@ -14,3 +14,8 @@ export const TEST_LOGINS: readonly TestLogin[] = [
   { email: 'admin@civildefence.example', role: 'body_admin', callSign: 'Duty officer' },
   { email: PLATFORM_ADMIN_EMAIL, role: 'platform_admin', callSign: 'Accreditation desk' },
 ];
+
+/** The code in the first of `messages` that has one. */
+export function findSignInCode(messages: readonly { text: string }[]): string | undefined {
+  return messages.map(message => message.text.match(/\b\d{6}\b/)?.[0]).find(Boolean);
+}

@@ -8,5 +8,6 @@
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="./panel/main.tsx"></script>
   </body>
 </html>

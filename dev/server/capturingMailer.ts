@@ -5,9 +5,7 @@ export interface CapturingMailer extends Mailer {
   listMessages(recipient?: string): MailMessage[];
 }
 
-export function findSignInCode(messages: readonly MailMessage[]): string | undefined {
-  return messages.map(message => message.text.match(/\b\d{6}\b/)?.[0]).find(Boolean);
-}
+export { findSignInCode } from '../testLogins';
 
 export function createCapturingMailer(onMessage?: (message: MailMessage) => void): CapturingMailer {
   const messages: MailMessage[] = [];
