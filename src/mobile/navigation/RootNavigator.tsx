@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { LoadingState } from '../components/EmptyState';
+import { ServerDataProvider } from '../components/ServerDataProvider';
 import { useAccount } from '../hooks/useSession';
 import { AccreditationRequestScreen } from '../screens/accreditation/AccreditationRequestScreen';
 import { AddActionScreen } from '../screens/addAction/AddActionScreen';
@@ -48,31 +49,33 @@ function StorageFailureStack(): ReactNode {
 function SignedInStack(): ReactNode {
   const { body, isOnboarding } = useAccount();
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      {isOnboarding ? (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-      ) : (
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-      )}
-      {body ? (
-        <>
-          <Stack.Screen name="EventForm" component={EventFormScreen} />
-          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
-          <Stack.Screen name="AddAction" component={AddActionScreen} />
-          <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
-          <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
-          <Stack.Screen name="MapArea" component={MapAreaScreen} />
-          <Stack.Screen name="Invitation" component={InvitationScreen} />
-          <Stack.Screen name="Notifications" component={NotificationsScreen} />
-        </>
-      ) : (
-        <Stack.Screen name="BodyReview" component={BodyReviewScreen} />
-      )}
-      <Stack.Screen name="Reauthentication" component={ReauthenticationScreen} />
-      <Stack.Screen name="Passkeys" component={PasskeysScreen} />
-      <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
-      <Stack.Screen name="Credits" component={CreditsScreen} />
-    </Stack.Navigator>
+    <ServerDataProvider>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {isOnboarding ? (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        ) : (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        )}
+        {body ? (
+          <>
+            <Stack.Screen name="EventForm" component={EventFormScreen} />
+            <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+            <Stack.Screen name="AddAction" component={AddActionScreen} />
+            <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+            <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+            <Stack.Screen name="MapArea" component={MapAreaScreen} />
+            <Stack.Screen name="Invitation" component={InvitationScreen} />
+            <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="BodyReview" component={BodyReviewScreen} />
+        )}
+        <Stack.Screen name="Reauthentication" component={ReauthenticationScreen} />
+        <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
+      </Stack.Navigator>
+    </ServerDataProvider>
   );
 }
 
