@@ -96,7 +96,8 @@ export function getChangeEventId({
   entityId,
   payload,
 }: Pick<Change, 'entityId' | 'payload'>): string {
-  return (payload as Partial<ActionPayload> | undefined)?.eventId ?? entityId;
+  const eventId = (payload as Partial<ActionPayload> | undefined)?.eventId;
+  return typeof eventId === 'string' ? eventId : entityId;
 }
 
 export function isEventCreate<T extends Change>(
@@ -108,6 +109,7 @@ export function isEventCreate<T extends Change>(
 /** True for an update that the app wrote by itself after reverse geocoding. */
 export function isGeocodeUpdate(change: Change): boolean {
   return (
+    change.entity === 'event' &&
     change.op === 'update' &&
     Boolean(change.payload.geocodedAddress) &&
     Object.keys(change.payload).length === 1
@@ -123,13 +125,18 @@ export function diffMergeGroups(initial: EventFields, edited: EventFields): Part
   );
 }
 
-export function groupChangesByEvent<T extends Change>(changes: readonly T[]): Map<string, T[]> {
-  const changesByEvent = new Map<string, T[]>();
-  for (const change of changes) {
-    const eventId = getChangeEventId(change);
-    const group = changesByEvent.get(eventId);
-    if (group) group.push(change);
-    else changesByEvent.set(eventId, [change]);
+/** `Map.groupBy`, which Hermes does not implement. */
+export function groupByKey<T>(items: Iterable<T>, getKey: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
   }
-  return changesByEvent;
+  return groups;
+}
+
+export function groupChangesByEvent<T extends Change>(changes: readonly T[]): Map<string, T[]> {
+  return groupByKey(changes, getChangeEventId);
 }

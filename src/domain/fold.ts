@@ -1,11 +1,14 @@
 import { type AuthoredChange, type EventUpdatePayload, isEventCreate } from './change';
 import {
+  ACCESS_CONDITIONS,
   type ActionEntry,
   EVENT_TYPES,
   type EventFields,
   type EventRecord,
   type EventStatus,
   MERGE_GROUPS,
+  OCCUPANCY_TYPES,
+  SEVERITY_LEVELS,
 } from './event';
 import { hasSameCoordinates } from './geometry';
 
@@ -47,6 +50,16 @@ function applyStatus(state: EventState, status: EventStatus | undefined): void {
   else if (status === 'in_response' && state.status === 'open') state.status = status;
 }
 
+/** A value that a newer server added reads as a cautious known one, which has a label and an icon. */
+const ENUM_FALLBACKS: readonly [keyof EventFields, known: readonly unknown[], fallback: unknown][] =
+  [
+    ['type', EVENT_TYPES, 'other'],
+    ['locationSource', ['gps', 'manual'], 'manual'],
+    ['accessCondition', ACCESS_CONDITIONS, 'restricted'],
+    ['occupancyType', OCCUPANCY_TYPES, 'mixed'],
+    ['severity', SEVERITY_LEVELS, 5],
+  ];
+
 function applyFields(state: EventState, payload: EventUpdatePayload): void {
   const fields: Record<keyof EventFields, unknown> = state;
   for (const group of MERGE_GROUPS) {
@@ -58,8 +71,9 @@ function applyFields(state: EventState, payload: EventUpdatePayload): void {
   if (geocodedAddress && hasSameCoordinates(geocodedAddress, state)) {
     state.geocodedAddress = geocodedAddress;
   }
-  // A type added by a newer server still needs a pin, a label and a row in the summary.
-  if (!EVENT_TYPES.includes(state.type)) state.type = 'other';
+  for (const [name, knownValues, fallback] of ENUM_FALLBACKS) {
+    if (!knownValues.includes(fields[name])) fields[name] = fallback;
+  }
 }
 
 function createInitialState(payload: EventUpdatePayload): EventState {

@@ -3,9 +3,16 @@ import {
   type Change,
   type ErrorCode,
   getChangeEventId,
+  groupByKey,
   isGeocodeUpdate,
 } from '@reliefmark/domain';
-import { executeForValues, replaceRows, type SqlExecutor, type Transaction } from './statements';
+import {
+  executeForValues,
+  markEventChanged,
+  replaceRows,
+  type SqlExecutor,
+  type Transaction,
+} from './statements';
 
 /** The first three states are the outbox. */
 export type ChangeState =
@@ -61,6 +68,10 @@ export function createStoredChange(
   return { sequence, change, state, attempts: 0, lastError: null };
 }
 
+export function groupRowsByEvent(rows: Iterable<StoredChange>): Map<string, StoredChange[]> {
+  return groupByKey(rows, row => getChangeEventId(row.change));
+}
+
 /** `clause` is the SQL after WHERE, and has no parameters. */
 export async function queryChanges(executor: SqlExecutor, clause: string): Promise<StoredChange[]> {
   return (await executor.execute<ChangeRow>(`${SELECT_CHANGES} WHERE ${clause}`)).map(decodeRow);
@@ -96,12 +107,13 @@ export async function writeChanges(
     ],
     rows.map(({ sequence, change, state, attempts, lastError }) => {
       const eventId = getChangeEventId(change);
-      transaction.changedEventIds.add(eventId);
+      markEventChanged(transaction, eventId);
       return [
         sequence,
         change.id,
         eventId,
-        change.authorId,
+        // A newer server may log a change that has no author.
+        String(change.authorId),
         getChangeKind(change),
         state,
         attempts,
@@ -110,5 +122,22 @@ export async function writeChanges(
         JSON.stringify(change),
       ];
     }),
+  );
+}
+
+/** Moves the rows that still exist to `state`. With `error` it counts an attempt, else clears them. */
+export async function updateChangeState(
+  transaction: Transaction,
+  rows: readonly StoredChange[],
+  state: ChangeState,
+  error?: ChangeError,
+): Promise<void> {
+  for (const row of rows) markEventChanged(transaction, getChangeEventId(row.change));
+  await executeForValues(
+    transaction,
+    `UPDATE changes SET state = ?, error_code = ?, error_message = ?,
+       attempts = ${error ? 'attempts + 1' : 0} WHERE id IN (?)`,
+    rows.map(row => row.change.id),
+    [state, error?.code ?? null, error?.message ?? null],
   );
 }

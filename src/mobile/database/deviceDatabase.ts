@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createEmitter } from '../platform/emitter';
+import { isolateListener } from '../platform/isolateListener';
 import type { SqlDriver, SqlValue } from '../platform/sql';
 import type { Unsubscribe } from '../platform/system';
 import { type EventUpdates, invalidateStaleProjection, updateProjection } from './events';
@@ -21,7 +22,8 @@ export interface DeviceDatabase {
   /** Called after each commit that changed an event, before `write` resolves. */
   onCommit(listener: (commit: Commit) => void): Unsubscribe;
   onCorruption(listener: (error: StorageError) => void): Unsubscribe;
-  close(): Promise<void>;
+  /** Runs `finalOperation` as the last transaction. Later reads and writes reject. */
+  close(finalOperation?: (transaction: Transaction) => Promise<void>): Promise<void>;
 }
 
 export async function openDeviceDatabase(
@@ -31,6 +33,7 @@ export async function openDeviceDatabase(
   const commits = createEmitter<Commit>();
   const corruptions = createEmitter<StorageError>();
   const mutex = new Mutex();
+  let isClosed = false;
 
   function throwStorageError(cause: unknown): never {
     const error = new StorageError(cause);
@@ -47,7 +50,11 @@ export async function openDeviceDatabase(
   async function runTransaction<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const transaction: Transaction = { execute, changedEventIds: new Set() };
+    const transaction: Transaction = {
+      execute,
+      changedEventIds: new Set(),
+      cachedRowsByEventId: new Map(),
+    };
     let result: Result;
     let commit: Commit | undefined;
     try {
@@ -76,15 +83,29 @@ export async function openDeviceDatabase(
       await invalidateStaleProjection(transaction);
     });
   } catch (error) {
-    await connection.close();
+    await connection.close().catch(() => {});
     throw error;
   }
 
+  function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return mutex.runExclusive(() =>
+      isClosed ? throwStorageError('database is closed') : operation(),
+    );
+  }
+
   return {
-    read: operation => mutex.runExclusive(() => operation({ execute })),
-    write: operation => mutex.runExclusive(() => runTransaction(operation)),
-    onCommit: commits.subscribe,
+    read: operation => runExclusive(() => operation({ execute })),
+    write: operation => runExclusive(() => runTransaction(operation)),
+    onCommit: listener => commits.subscribe(isolateListener(listener)),
     onCorruption: corruptions.subscribe,
-    close: () => mutex.runExclusive(() => connection.close()),
+    close: finalOperation =>
+      runExclusive(async () => {
+        isClosed = true;
+        try {
+          if (finalOperation) await runTransaction(finalOperation);
+        } finally {
+          await connection.close();
+        }
+      }),
   };
 }

@@ -4,12 +4,11 @@ import {
   type EventRecord,
   foldChanges,
   type FoldResult,
-  getChangeEventId,
   groupChangesByEvent,
   isEventCreate,
   isGeocodeUpdate,
 } from '@reliefmark/domain';
-import { findChanges, type StoredChange } from './changes';
+import { findChanges, groupRowsByEvent, type StoredChange } from './changes';
 import { readMetadata, writeMetadata } from './metadata';
 import {
   executeForValues,
@@ -26,6 +25,9 @@ const FOLD_BATCH_SIZE = 900;
 const MAX_ACTION_TEXT_LENGTH = 200_000;
 
 export type RecordSyncState = 'synced' | 'pending' | 'failed';
+
+/** In order of precedence for an event whose changes are in several states. */
+const UNSYNCED_STATES = ['failed', 'pending'] as const;
 
 /** A row of the projection: an undeleted event with what lists, pins and search need. */
 export interface LocalEvent extends EventRecord {
@@ -62,39 +64,39 @@ export function foldStoredChanges(rows: readonly StoredChange[]): FoldResult[] {
   );
 }
 
-function projectEvents(rows: readonly StoredChange[]): LocalEvent[] {
-  const syncStateByEventId = new Map<string, RecordSyncState>();
-  for (const row of rows) {
-    const syncState = getSyncState(row);
-    const eventId = getChangeEventId(row.change);
-    if (syncState !== 'synced' && syncStateByEventId.get(eventId) !== 'failed') {
-      syncStateByEventId.set(eventId, syncState);
-    }
-  }
-  return foldStoredChanges(rows)
-    .filter(({ event }) => !event.deleted)
-    .map(({ event, actions }) => {
-      const latest = actions[actions.length - 1];
-      return {
-        ...event,
-        syncState: syncStateByEventId.get(event.id) ?? 'synced',
-        actionCount: actions.length,
-        latestAction: latest ? { text: latest.text, occurredAt: latest.occurredAt } : null,
-        actionText: actions
-          .map(action => action.text)
-          .join('\n')
-          .slice(-MAX_ACTION_TEXT_LENGTH),
-      };
-    });
+/** `rows` are the changes of one event. Returns null for a deleted event and without the create. */
+function projectEvent(rows: readonly StoredChange[]): LocalEvent | null {
+  const fold = foldChanges(selectFoldedChanges(rows));
+  if (!fold || fold.event.deleted) return null;
+  const { event, actions } = fold;
+  const latest = actions[actions.length - 1];
+  const syncStates = rows.map(getSyncState);
+  return Object.assign(event, {
+    syncState: UNSYNCED_STATES.find(state => syncStates.includes(state)) ?? ('synced' as const),
+    actionCount: actions.length,
+    latestAction: latest ? { text: latest.text, occurredAt: latest.occurredAt } : null,
+    actionText: actions
+      .map(action => action.text)
+      .join('\n')
+      .slice(-MAX_ACTION_TEXT_LENGTH),
+  });
 }
 
 /** Rewrites the rows of `transaction.changedEventIds` from their changes. */
 export async function updateProjection(transaction: Transaction): Promise<EventUpdates> {
+  const { cachedRowsByEventId, changedEventIds } = transaction;
   const updates = new Map<string, LocalEvent | null>();
-  for (const eventIds of splitChunks([...transaction.changedEventIds], FOLD_BATCH_SIZE)) {
-    const events = projectEvents(await findChanges(transaction, 'event_id', eventIds));
-    for (const eventId of eventIds) updates.set(eventId, null);
-    for (const event of events) updates.set(event.id, event);
+  for (const eventIds of splitChunks([...changedEventIds], FOLD_BATCH_SIZE)) {
+    const uncachedIds = eventIds.filter(eventId => !cachedRowsByEventId.has(eventId));
+    const rowsByEventId = groupRowsByEvent(await findChanges(transaction, 'event_id', uncachedIds));
+    const events: LocalEvent[] = [];
+    for (const eventId of eventIds) {
+      const event = projectEvent(
+        cachedRowsByEventId.get(eventId) ?? rowsByEventId.get(eventId) ?? [],
+      );
+      updates.set(eventId, event);
+      if (event) events.push(event);
+    }
     await replaceRows(
       transaction,
       'events',

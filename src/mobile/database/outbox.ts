@@ -1,17 +1,17 @@
 import { getChangeEventId, isEventCreate, type PushItemResult } from '@reliefmark/domain';
 import {
   type ChangeError,
-  createStoredChange,
   findChanges,
   queryChanges,
   type StoredChange,
-  writeChanges,
+  updateChangeState,
 } from './changes';
 import { deleteGeocodeRequests } from './geocodeRequests';
-import type { SqlExecutor, Transaction } from './statements';
+import { markEventChanged, type SqlExecutor, type Transaction } from './statements';
 
 export const MAX_PUSH_ATTEMPTS = 10;
 
+const IN_PUSH_QUEUE = "state IN ('pending', 'failed')";
 const IN_OUTBOX = "state IN ('pending', 'failed', 'rejected')";
 /** Geocode updates are the app's own bookkeeping, which the badge and the queue leave out. */
 const IN_VISIBLE_OUTBOX = `${IN_OUTBOX} AND kind <> 'geocode'`;
@@ -36,64 +36,59 @@ export function listOutboxItems(executor: SqlExecutor): Promise<StoredChange[]> 
 
 export function listPushBatch(executor: SqlExecutor, limit: number): Promise<StoredChange[]> {
   // The unary plus keeps the planner from scanning the whole table in `sequence` order.
-  return queryChanges(executor, `state IN ('pending', 'failed') ORDER BY +sequence LIMIT ${limit}`);
+  return queryChanges(
+    executor,
+    `sequence IN (SELECT sequence FROM changes WHERE ${IN_PUSH_QUEUE} ORDER BY +sequence LIMIT ${limit})
+     ORDER BY sequence`,
+  );
 }
 
-/** `results[i]` answers `batch[i]`. */
+/** `results[i]` answers `batch[i]`. An item that was discarded during the request stays deleted. */
 export async function storePushResults(
   transaction: Transaction,
   batch: readonly StoredChange[],
   results: readonly PushItemResult[],
 ): Promise<void> {
-  const rows = batch.map((item, index): StoredChange => {
-    const result = results[index]!;
-    if (result.ok) return createStoredChange(item.change, 'unconfirmed', item.sequence);
-    const { code, message } = result;
-    return {
-      ...item,
-      state: 'rejected',
-      attempts: item.attempts + 1,
-      lastError: { code, message },
-    };
-  });
-  await writeChanges(transaction, rows);
+  const acknowledged = batch.filter((_item, index) => results[index]!.ok);
+  await updateChangeState(transaction, acknowledged, 'unconfirmed');
+  for (const [index, result] of results.entries()) {
+    if (!result.ok) await updateChangeState(transaction, [batch[index]!], 'rejected', result);
+  }
 }
 
+/**
+ * Counts an attempt for the whole push queue. Batches halve after a failure, so counting only
+ * `batch` would show the first item as failed and the equally undeliverable rest as pending.
+ */
 export async function recordFailedAttempt(
   transaction: Transaction,
-  changeIds: string[],
-  lastError: ChangeError,
+  batch: readonly StoredChange[],
+  { code, message }: ChangeError,
 ): Promise<void> {
-  // The rows are read again because a Retry may have reset `attempts` during the request.
-  const rows = (await findChanges(transaction, 'id', changeIds)).map((item): StoredChange => {
-    const attempts = item.attempts + 1;
-    return {
-      ...item,
-      attempts,
-      lastError,
-      state: attempts >= MAX_PUSH_ATTEMPTS ? 'failed' : 'pending',
-    };
-  });
-  await writeChanges(transaction, rows);
+  await transaction.execute(
+    `UPDATE changes SET attempts = attempts + 1, error_code = ?, error_message = ? WHERE ${IN_PUSH_QUEUE}`,
+    [code, message],
+  );
+  const isExhausted = `state = 'pending' AND attempts >= ${MAX_PUSH_ATTEMPTS}`;
+  for (const { change } of [...batch, ...(await queryChanges(transaction, isExhausted))]) {
+    markEventChanged(transaction, getChangeEventId(change));
+  }
+  await transaction.execute(`UPDATE changes SET state = 'failed' WHERE ${isExhausted}`);
 }
 
-export async function requeueChanges(
-  transaction: Transaction,
-  items: readonly StoredChange[],
-): Promise<void> {
-  await writeChanges(
-    transaction,
-    items.map(item => createStoredChange(item.change, 'pending', item.sequence)),
+/** Call after a delivered batch: a queue that is draining over a poor link is not failing. */
+export async function resetPendingAttempts(executor: SqlExecutor): Promise<void> {
+  await executor.execute(
+    `UPDATE changes SET attempts = 0, error_code = NULL, error_message = NULL
+     WHERE state = 'pending' AND attempts > 0`,
   );
 }
 
 /** Returns the failed or rejected item `changeId`, or all of them, to `pending`. */
 export async function retryOutboxItems(transaction: Transaction, changeId?: string): Promise<void> {
   const items = await queryChanges(transaction, "state IN ('failed', 'rejected')");
-  await requeueChanges(
-    transaction,
-    items.filter(item => changeId === undefined || item.change.id === changeId),
-  );
+  const selected = items.filter(item => changeId === undefined || item.change.id === changeId);
+  await updateChangeState(transaction, selected, 'pending');
 }
 
 /** Deletes a rejected item; for an event create, also that event's other outbox items. */
@@ -101,7 +96,7 @@ export async function discardOutboxItem(transaction: Transaction, changeId: stri
   const [item] = await findChanges(transaction, 'id', [changeId]);
   if (item?.state !== 'rejected') return;
   const eventId = getChangeEventId(item.change);
-  transaction.changedEventIds.add(eventId);
+  markEventChanged(transaction, eventId);
   if (isEventCreate(item.change)) {
     await transaction.execute(`DELETE FROM changes WHERE event_id = ? AND ${IN_OUTBOX}`, [eventId]);
     await deleteGeocodeRequests(transaction, [eventId]);

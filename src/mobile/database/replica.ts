@@ -1,8 +1,14 @@
 import { getChangeEventId, type LoggedChange, type PullResponse } from '@reliefmark/domain';
-import { createStoredChange, findChanges, queryChanges, writeChanges } from './changes';
+import {
+  createStoredChange,
+  findChanges,
+  groupRowsByEvent,
+  queryChanges,
+  updateChangeState,
+  writeChanges,
+} from './changes';
 import { writeMetadata } from './metadata';
-import { requeueChanges } from './outbox';
-import { executeForValues, type Transaction } from './statements';
+import type { Transaction } from './statements';
 
 export type LogPage = Pick<PullResponse, 'changes' | 'cursor' | 'hasMore' | 'serverTime'>;
 
@@ -28,18 +34,39 @@ async function requeueUnblockedItems(transaction: Transaction): Promise<number> 
     creates.filter(row => row.state === 'confirmed').map(row => row.change.id),
   );
   const unblocked = blocked.filter(item => confirmedIds.has(getChangeEventId(item.change)));
-  await requeueChanges(transaction, unblocked);
+  await updateChangeState(transaction, unblocked, 'pending');
   return unblocked.length;
 }
 
 /** After a complete pull, a change that is still unconfirmed is one that the server lost. */
 async function resolveLostChanges(transaction: Transaction, userId: string): Promise<number> {
-  const rows = (await queryChanges(transaction, "state = 'unconfirmed'")).map(
-    ({ change, sequence }) =>
-      createStoredChange(change, change.authorId === userId ? 'pending' : 'orphaned', sequence),
+  const lostRows = await queryChanges(transaction, "state = 'unconfirmed'");
+  const ownRows = lostRows.filter(row => row.change.authorId === userId);
+  const otherRows = lostRows.filter(row => row.change.authorId !== userId);
+  await updateChangeState(transaction, ownRows, 'pending');
+  await updateChangeState(transaction, otherRows, 'orphaned');
+  return ownRows.length;
+}
+
+/** Returns those of `changes` that the device did not hold. */
+async function confirmChanges(
+  transaction: Transaction,
+  changes: LoggedChange[],
+): Promise<LoggedChange[]> {
+  const eventIds = [...new Set(changes.map(getChangeEventId))];
+  const heldRows = await findChanges(transaction, 'event_id', eventIds);
+  const rowsById = new Map(heldRows.map(row => [row.change.id, row]));
+  const newChanges = changes.filter(change => !rowsById.has(change.id));
+  const confirmedRows = changes.map(change =>
+    createStoredChange(change, 'confirmed', rowsById.get(change.id)?.sequence),
   );
-  await writeChanges(transaction, rows);
-  return rows.filter(row => row.state === 'pending').length;
+  await writeChanges(transaction, confirmedRows);
+
+  for (const row of confirmedRows) rowsById.set(row.change.id, row);
+  for (const [eventId, rows] of groupRowsByEvent(rowsById.values())) {
+    transaction.cachedRowsByEventId.set(eventId, rows);
+  }
+  return newChanges;
 }
 
 /** Stores a page of the server's log as `confirmed`, together with its cursor. */
@@ -48,18 +75,7 @@ export async function storeLogPage(
   page: LogPage,
   userId: string,
 ): Promise<StoredPage> {
-  const heldRows = await executeForValues<{ id: string; sequence: number }>(
-    transaction,
-    'SELECT id, sequence FROM changes WHERE id IN (?)',
-    page.changes.map(change => change.id),
-  );
-  const sequenceById = new Map(heldRows.map(row => [row.id, row.sequence]));
-  await writeChanges(
-    transaction,
-    page.changes.map(change =>
-      createStoredChange(change, 'confirmed', sequenceById.get(change.id)),
-    ),
-  );
+  const newChanges = await confirmChanges(transaction, page.changes);
   await writeMetadata(transaction, {
     cursor: page.cursor,
     ...(page.hasMore ? {} : { lastSyncAt: page.serverTime }),
@@ -67,10 +83,7 @@ export async function storeLogPage(
 
   const unblockedCount = await requeueUnblockedItems(transaction);
   const lostCount = page.hasMore ? 0 : await resolveLostChanges(transaction, userId);
-  return {
-    newChanges: page.changes.filter(change => !sequenceById.has(change.id)),
-    requeuedCount: unblockedCount + lostCount,
-  };
+  return { newChanges, requeuedCount: unblockedCount + lostCount };
 }
 
 /** Makes the next pull start from the beginning and confirm every change again. */

@@ -1,4 +1,5 @@
 import type { SqlValue } from '../platform/sql';
+import type { StoredChange } from './changes';
 
 // All SQL in this directory runs on SQLite 3.9, the version in Android 7. The Android bridge binds
 // the parameters of a SELECT as text, so numbers are written into those statements as literals.
@@ -12,6 +13,13 @@ export interface SqlExecutor {
 export interface Transaction extends SqlExecutor {
   /** The events to fold again, store and publish when the transaction commits. */
   readonly changedEventIds: Set<string>;
+  /** All rows of some changed events, which the projection then does not read back. */
+  readonly cachedRowsByEventId: Map<string, StoredChange[]>;
+}
+
+export function markEventChanged(transaction: Transaction, eventId: string): void {
+  transaction.changedEventIds.add(eventId);
+  transaction.cachedRowsByEventId.delete(eventId);
 }
 
 export function splitChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
@@ -31,11 +39,12 @@ export async function executeForValues<Row = never>(
   executor: SqlExecutor,
   sql: string,
   values: readonly string[],
+  leadingParameters: readonly SqlValue[] = [],
 ): Promise<Row[]> {
-  const rows: Row[] = [];
-  for (const chunk of splitChunks(values, MAX_BOUND_VARIABLES)) {
+  let rows: Row[] = [];
+  for (const chunk of splitChunks(values, MAX_BOUND_VARIABLES - leadingParameters.length)) {
     const statement = sql.replace('IN (?)', `IN (${repeatWithCommas('?', chunk.length)})`);
-    rows.push(...(await executor.execute<Row>(statement, chunk)));
+    rows = rows.concat(await executor.execute<Row>(statement, [...leadingParameters, ...chunk]));
   }
   return rows;
 }
@@ -51,7 +60,8 @@ export async function replaceRows(
   for (const chunk of splitChunks(rows, Math.floor(MAX_BOUND_VARIABLES / columns.length))) {
     await executor.execute(
       `INSERT OR REPLACE INTO ${table} (${columns.join(', ')}) VALUES ${repeatWithCommas(tuple, chunk.length)}`,
-      chunk.flat(),
+      // Several times faster than `flat()`.
+      ([] as SqlValue[]).concat(...chunk),
     );
   }
 }

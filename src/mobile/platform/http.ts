@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 
 export type HttpMethod = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 
@@ -6,7 +7,8 @@ export interface HttpRequest {
   method: HttpMethod;
   url: string;
   headers: Record<string, string>;
-  body?: string | Uint8Array;
+  /** Uncompressed. The transport compresses it when `headers` has `Content-Encoding: gzip`. */
+  body?: string;
   signal: AbortSignal;
   /** Called whenever response bytes arrive. */
   onProgress(): void;
@@ -24,13 +26,26 @@ export interface HttpTransport {
   sendRequest(request: HttpRequest): Promise<HttpResponse>;
 }
 
-export function createAxiosTransport(client = axios.create()): HttpTransport {
+function gzipText(text: string): ArrayBuffer {
+  // axios sends the whole buffer behind a typed array, so the view is copied to its own.
+  return gzipSync(strToU8(text), { mtime: 0 }).slice().buffer;
+}
+
+/**
+ * React Native compresses a string body natively when it has `Content-Encoding: gzip`, and Android
+ * removes that header from a binary body. There `compressBody` must return its argument.
+ */
+export function createAxiosTransport(
+  client = axios.create(),
+  compressBody: (text: string) => string | ArrayBuffer = gzipText,
+): HttpTransport {
   return {
     async sendRequest({ body, onProgress, ...request }) {
       const response = await client.request<string>({
         ...request,
-        // axios sends the whole buffer behind a typed array, so the view is copied to its own.
-        data: body instanceof Uint8Array ? body.slice().buffer : body,
+        data: body && request.headers['Content-Encoding'] === 'gzip' ? compressBody(body) : body,
+        // The default transform would parse the JSON text again.
+        transformRequest: [],
         responseType: 'text',
         validateStatus: null,
         onDownloadProgress: onProgress,

@@ -50,6 +50,11 @@ export interface ActiveSessionDependencies {
   onAccessRevoked(code: AccessRevokedCode): void;
 }
 
+/** Every 401, also with a code from a newer server, except one about a submitted credential. */
+function isSessionRefused({ status, code }: ApiError): boolean {
+  return status === 401 && code !== 'invalid_code' && code !== 'invalid_passkey';
+}
+
 export async function loadStoredAccount({
   secureStore,
   settings,
@@ -104,7 +109,7 @@ export function createActiveSession(
         return await createTokenClient(token).sendRequest(method, path, options);
       } catch (error) {
         if (error instanceof ApiError && token === account.getState().token) {
-          if (error.code === 'unauthenticated') account.setState({ needsSignIn: true });
+          if (isSessionRefused(error)) account.setState({ needsSignIn: true });
           if (isAccessRevokedCode(error.code)) onAccessRevoked(error.code);
         }
         throw error;

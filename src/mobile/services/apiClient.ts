@@ -1,5 +1,4 @@
 import { ApiError, type ResponseEnvelope } from '@reliefmark/domain';
-import { gzipSync, strToU8 } from 'fflate';
 import type { HttpMethod, HttpResponse, HttpTransport } from '../platform/http';
 import type { Clock } from '../platform/system';
 
@@ -7,6 +6,8 @@ const DEFAULT_IDLE_TIMEOUT_MS = 20_000;
 /** The slowest uplink that a request is given time for: 8 kbit/s. */
 const MIN_UPLOAD_BYTES_PER_MS = 1;
 const MIN_GZIP_LENGTH = 1024;
+/** A lower bound for JSON, used to estimate the upload time before the transport compresses. */
+const MIN_GZIP_RATIO = 3;
 const DEFAULT_RETRY_AFTER_SECONDS = 30;
 
 /** No usable response: no connection, a timeout, an abort, or a reply that is not our envelope. */
@@ -57,16 +58,18 @@ function unwrapEnvelope<Data>({ status, retryAfter, body }: HttpResponse): Data 
 }
 
 function encodeBody(value: object | undefined): {
-  body?: string | Uint8Array;
+  body?: string;
   headers?: Record<string, string>;
+  estimatedBytes: number;
 } {
-  if (!value) return {};
-  const json = JSON.stringify(value);
+  if (!value) return { estimatedBytes: 0 };
+  const body = JSON.stringify(value);
   const headers = { 'Content-Type': 'application/json' };
-  if (json.length < MIN_GZIP_LENGTH) return { body: json, headers };
+  if (body.length < MIN_GZIP_LENGTH) return { body, headers, estimatedBytes: body.length };
   return {
-    body: gzipSync(strToU8(json), { mtime: 0 }),
+    body,
     headers: { ...headers, 'Content-Encoding': 'gzip' },
+    estimatedBytes: body.length / MIN_GZIP_RATIO,
   };
 }
 
@@ -87,12 +90,12 @@ export function createApiClient({
     async sendRequest(method, path, options = {}) {
       const { signal, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS } = options;
       if (signal?.aborted) throw new NetworkError(`${method} ${path} was aborted`);
-      const { body, headers } = encodeBody(options.body);
+      const { body, headers, estimatedBytes } = encodeBody(options.body);
       const controller = new AbortController();
       const abortRequest = (): void => controller.abort();
       let cancelTimeout = clock.startTimer(
         abortRequest,
-        idleTimeoutMs + (body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS,
+        idleTimeoutMs + estimatedBytes / MIN_UPLOAD_BYTES_PER_MS,
       );
       let isSettled = false;
       signal?.addEventListener('abort', abortRequest);

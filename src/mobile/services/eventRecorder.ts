@@ -19,6 +19,7 @@ import {
 } from '../database/changes';
 import type { DeviceDatabase } from '../database/deviceDatabase';
 import { deleteDraft, readDraft, writeDraft } from '../database/drafts';
+import { selectFoldedChanges } from '../database/events';
 import { writeGeocodeRequest } from '../database/geocodeRequests';
 import type { Transaction } from '../database/statements';
 import type { IdGenerator } from '../platform/system';
@@ -74,7 +75,7 @@ export async function queueChanges(
     const eventId = getChangeEventId(change);
     latestMsByEventId.set(
       eventId,
-      Math.max(Date.parse(change.updatedAt), latestMsByEventId.get(eventId) ?? 0),
+      Math.max(Date.parse(change.updatedAt) || 0, latestMsByEventId.get(eventId) ?? 0),
     );
   }
 
@@ -107,15 +108,16 @@ async function correctRejectedCreate(
   }
 }
 
+/** Stores a geocode request when `payload` set the location or cleared the address, and none is left. */
 async function requestMissingAddress(
   transaction: Transaction,
-  eventId: string,
+  rows: StoredChange[],
   payload: EventUpdatePayload,
 ): Promise<void> {
-  const { lat, lng, address, geocodedAddress } = payload;
-  if (lat !== undefined && lng !== undefined && isBlank(address) && !geocodedAddress) {
-    await writeGeocodeRequest(transaction, { eventId, lat, lng });
-  }
+  if (payload.lat === undefined && payload.address === undefined) return;
+  const event = foldChanges(selectFoldedChanges(rows))?.event;
+  if (!event || event.address) return;
+  await writeGeocodeRequest(transaction, { eventId: event.id, lat: event.lat, lng: event.lng });
 }
 
 export function createEventRecorder({
@@ -136,7 +138,7 @@ export function createEventRecorder({
       const { held, queued } = await queueChanges(transaction, author, [first, ...rest]);
       if (first.op === 'update') await correctRejectedCreate(transaction, held, queued[0]!);
       if (first.entity === 'event')
-        await requestMissingAddress(transaction, first.entityId, first.payload);
+        await requestMissingAddress(transaction, [...held, ...queued], first.payload);
     });
     onSaved();
   }

@@ -64,12 +64,14 @@ export function createSessionManager(
   async function endSession(code?: AccessRevokedCode): Promise<void> {
     const session = getActiveSession();
     if (!session) return;
-    const { pendingCount = 0, failedCount = 0 } = getWorkspace()?.sync.status.getState() ?? {};
+    const syncStatus = getWorkspace()?.sync.status;
     const { email } = session.account.getState().user;
     try {
       await closeWorkspace(true);
       await session.end();
     } finally {
+      // Read after closing, so that a save that was in flight is counted.
+      const { pendingCount = 0, failedCount = 0 } = syncStatus?.getState() ?? {};
       const forcedSignOut = code && { code, email, unsentCount: pendingCount + failedCount };
       state.setState({ phase: 'signed_out', forcedSignOut }, true);
     }
@@ -80,7 +82,10 @@ export function createSessionManager(
       adapters,
       client,
       onAccessRevoked: code =>
-        void mutex.runExclusive(async () => getActiveSession() === session && endSession(code)),
+        // A credential that could not be removed is refused again at the next start.
+        void mutex
+          .runExclusive(async () => getActiveSession() === session && endSession(code))
+          .catch(() => {}),
     });
     return session;
   }
@@ -108,7 +113,7 @@ export function createSessionManager(
       );
       if (serverTime) await workspace.recordServerTime(serverTime);
     } catch (error) {
-      await workspace?.close({ isSignOut: false });
+      await workspace?.close({ isSignOut: false }).catch(() => {});
       return state.setState(
         { phase: 'storage_failed', session, failure: new StorageError(error).failure },
         true,
@@ -144,7 +149,8 @@ export function createSessionManager(
         const workspace = getWorkspace();
         if (!workspace) return activateSession(session, response);
         workspace.sync.resume();
-        await workspace.recordServerTime(response.serverTime);
+        // A full disk must not fail the sign-in that lets the outbox drain.
+        await workspace.recordServerTime(response.serverTime).catch(() => {});
       }),
     signOut: () => mutex.runExclusive(() => endSession()),
     reopenStorage: options =>

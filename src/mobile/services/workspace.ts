@@ -106,6 +106,7 @@ async function assembleWorkspace(
     serverClock,
     userId,
     refreshAccount,
+    needsSignIn: () => session.account.getState().needsSignIn,
   });
   const unbindLiveUpdates = bindLiveUpdates(adapters, session);
 
@@ -130,11 +131,9 @@ async function assembleWorkspace(
     async close({ isSignOut }) {
       unbindLiveUpdates();
       await sync.stop();
-      try {
-        if (isSignOut) await database.write(transaction => removeSharedData(transaction, userId));
-      } finally {
-        await database.close();
-      }
+      await database.close(
+        isSignOut ? transaction => removeSharedData(transaction, userId) : undefined,
+      );
     },
   };
 }

@@ -9,8 +9,8 @@ export interface Backoff {
   start(delayMs?: number): number;
   /** Ends the wait and keeps the position in the schedule. */
   cancel(): void;
-  /** Ends the wait and restarts the schedule. Returns whether the schedule had advanced. */
-  reset(): boolean;
+  /** Ends the wait and restarts the schedule. */
+  reset(): void;
 }
 
 export function createBackoff(clock: Clock, onElapsed: () => void): Backoff {
@@ -34,10 +34,8 @@ export function createBackoff(clock: Clock, onElapsed: () => void): Backoff {
     },
     cancel,
     reset() {
-      const hadFailed = failureCount > 0;
       failureCount = 0;
       cancel();
-      return hadFailed;
     },
   };
 }

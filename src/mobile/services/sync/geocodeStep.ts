@@ -1,4 +1,8 @@
-import { hasSameCoordinates, type ReverseGeocodeResult } from '@reliefmark/domain';
+import {
+  eventFieldSchemas,
+  hasSameCoordinates,
+  type ReverseGeocodeResult,
+} from '@reliefmark/domain';
 import { findChanges } from '../../database/changes';
 import { foldStoredChanges } from '../../database/events';
 import {
@@ -22,7 +26,7 @@ async function lookUpAddresses(
       '/geo/reverse',
       { body, signal },
     );
-    return data.addresses;
+    return data.addresses ?? [];
   } catch (error) {
     const failure = classifySyncError(error);
     if (signal.aborted || !(isTransientFailure(failure) || failure === 'refused')) throw error;
@@ -56,6 +60,8 @@ export async function runGeocodeStep(context: SyncContext, signal: AbortSignal):
       if (!address || event.deleted || event.address || !hasSameCoordinates(event, { lat, lng }))
         return [];
       const geocodedAddress = { text: address.text, precision: address.precision, lat, lng };
+      // An invalid address would roll the transaction back in every later cycle.
+      if (!eventFieldSchemas.geocodedAddress.safeParse(geocodedAddress).success) return [];
       return [
         {
           id: context.ids.createUuid(),

@@ -10,8 +10,8 @@ import {
   type SyncContext,
 } from './syncContext';
 
-/** Pulls and stores one page. */
-export type PullStep = (signal: AbortSignal) => Promise<LogProgress>;
+/** Pulls and stores pages up to the last one, or until `shouldYield` returns true between two. */
+export type PullStep = (signal: AbortSignal, shouldYield: () => boolean) => Promise<LogProgress>;
 
 export function createPullStep({
   api,
@@ -30,7 +30,8 @@ export function createPullStep({
       const isPage =
         Array.isArray(page.changes) &&
         typeof page.hasMore === 'boolean' &&
-        page.cursor !== undefined;
+        page.cursor !== undefined &&
+        (page.changes.length > 0 || !page.hasMore);
       assertValidResponse(isPage, page.serverTime, '/sync/pull');
       limit = Math.min(MAX_PULL_LIMIT, limit * 2);
       return page;
@@ -47,11 +48,7 @@ export function createPullStep({
     }
   }
 
-  return async signal => {
-    const page = await fetchPage(
-      await database.read(executor => readMetadata(executor, 'cursor')),
-      signal,
-    );
+  async function storePage(page: PullResponse): Promise<LogProgress> {
     const { hasMore, membershipVersion, serverTime } = page;
     const clockSample = serverClock.recordServerTime(serverTime);
     const { newChanges, requeuedCount } = await database.write(async transaction => {
@@ -68,5 +65,21 @@ export function createPullStep({
     );
     pulledPages.emit({ newChanges, isFirstDownload: lastSyncAt === null, hasMore });
     return { hasMore, membershipVersion, requeuedCount };
+  }
+
+  return async (signal, shouldYield) => {
+    const cursor = await database.read(executor => readMetadata(executor, 'cursor'));
+    let page = await fetchPage(cursor, signal);
+    while (page.hasMore && !shouldYield()) {
+      // The next page downloads while this one is stored. Both settle before an error is thrown.
+      const [fetched, stored] = await Promise.allSettled([
+        fetchPage(page.cursor, signal),
+        storePage(page),
+      ]);
+      if (stored.status === 'rejected') throw stored.reason;
+      if (fetched.status === 'rejected') throw fetched.reason;
+      page = fetched.value;
+    }
+    return storePage(page);
   };
 }

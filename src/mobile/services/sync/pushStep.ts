@@ -8,7 +8,12 @@ import {
 } from '@reliefmark/domain';
 import type { StoredChange } from '../../database/changes';
 import { readMetadata, writeMetadata } from '../../database/metadata';
-import { listPushBatch, recordFailedAttempt, storePushResults } from '../../database/outbox';
+import {
+  listPushBatch,
+  recordFailedAttempt,
+  resetPendingAttempts,
+  storePushResults,
+} from '../../database/outbox';
 import { storeLogPage } from '../../database/replica';
 import {
   assertValidResponse,
@@ -73,6 +78,7 @@ export function createPushStep({
       const hasNoStamp = (_: unknown, index: number): boolean => !receipt?.stamps[index];
       await writeMetadata(transaction, { clockSample });
       await storePushResults(transaction, batch.filter(hasNoStamp), results.filter(hasNoStamp));
+      await resetPendingAttempts(transaction);
       if (!receipt) return null;
 
       const changes = batch.flatMap(({ change }, index) => {
@@ -103,9 +109,8 @@ export function createPushStep({
     }
     if (isTransientFailure(failure)) {
       batchLimit = Math.max(1, Math.floor(batch.length / 2));
-      const changeIds = batch.map(item => item.change.id);
       await database.write(transaction =>
-        recordFailedAttempt(transaction, changeIds, {
+        recordFailedAttempt(transaction, batch, {
           code: failure === 'network' ? 'network_failure' : code,
           message,
         }),

@@ -36,12 +36,13 @@ export function createSyncCycle(
 ): SyncCycle {
   const { serverClock, status } = context;
   const pushBatch = createPushStep(context);
-  const pullPage = createPullStep(context);
+  const pullPages = createPullStep(context);
   const pushBackoff = createBackoff(clock, onBackoffElapsed);
   /** Only schedules an early cycle; a pull is never held back by it. */
   const pullBackoff = createBackoff(clock, onBackoffElapsed);
   const rateLimitBackoff = createBackoff(clock, onBackoffElapsed);
   let pushFailure: SyncFailure | null = null;
+  let hasPullFailed = false;
 
   function startBackoff(backoff: Backoff, delayMs?: number): void {
     status.setState({ nextAttemptAt: toTimestamp(serverClock.getTime() + backoff.start(delayMs)) });
@@ -74,12 +75,28 @@ export function createSyncCycle(
     }
   }
 
+  /** A download pauses for a new save, and after its first page following a failure. */
+  function shouldYieldToPush(): boolean {
+    return hasPullFailed || (status.getState().pendingCount > 0 && !pushBackoff.isWaiting());
+  }
+
+  async function pullChanges(signal: AbortSignal): Promise<LogProgress> {
+    try {
+      return await pullPages(signal, shouldYieldToPush);
+    } catch (error) {
+      hasPullFailed ||= !signal.aborted;
+      throw error;
+    }
+  }
+
   async function runRounds(signal: AbortSignal): Promise<void> {
     let requeueRoundCount = 0;
     // Each round drains the outbox first, so that a long download does not delay a new save.
     for (;;) {
-      const progress = (await drainOutbox(signal)) ?? (await pullPage(signal));
-      const hasRecovered = pullBackoff.reset() && pushBackoff.isWaiting();
+      const progress = (await drainOutbox(signal)) ?? (await pullChanges(signal));
+      const hasRecovered = hasPullFailed && pushBackoff.isWaiting();
+      if (hasPullFailed) pullBackoff.reset();
+      hasPullFailed = false;
       if (hasRecovered) pushBackoff.cancel();
       if (hasRecovered || progress.hasMore) continue;
       if (progress.requeuedCount > 0 && requeueRoundCount++ < MAX_REQUEUE_ROUNDS) continue;
@@ -93,6 +110,7 @@ export function createSyncCycle(
       if (rateLimitBackoff.isWaiting()) return;
       try {
         await runRounds(signal);
+        pullBackoff.reset();
         status.setState({ failure: pushFailure });
       } catch (error) {
         if (signal.aborted) return;

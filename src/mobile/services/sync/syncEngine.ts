@@ -9,6 +9,7 @@ import {
 } from '../../database/outbox';
 import type { CoreAdapters, NetworkState } from '../../platform/adapters';
 import { createEmitter } from '../../platform/emitter';
+import { isolateListener } from '../../platform/isolateListener';
 import type { Unsubscribe } from '../../platform/system';
 import type { PulledPage, SyncContext, SyncStatus } from './syncContext';
 import { createSyncCycle, type SyncCycleDependencies } from './syncCycle';
@@ -34,11 +35,15 @@ export interface SyncEngine {
 }
 
 export type SyncEngineDependencies = Omit<SyncContext, 'status' | 'pulledPages' | 'ids'> &
-  Pick<SyncCycleDependencies, 'refreshAccount'> & { adapters: CoreAdapters };
+  Pick<SyncCycleDependencies, 'refreshAccount'> & {
+    adapters: CoreAdapters;
+    needsSignIn(): boolean;
+  };
 
 /** Decides when a cycle runs; `createSyncCycle` decides what it does. */
 export async function createSyncEngine({
   adapters,
+  needsSignIn,
   refreshAccount,
   ...dependencies
 }: SyncEngineDependencies): Promise<SyncEngine> {
@@ -63,7 +68,8 @@ export async function createSyncEngine({
     { ...dependencies, ids, status, pulledPages },
     { clock, refreshAccount, onBackoffElapsed: requestCycle },
   );
-  const subscriptions = [database.onCommit(commit => status.setState(commit.outboxCounts))];
+  const subscriptions: Unsubscribe[] = [];
+  database.onCommit(commit => status.setState(commit.outboxCounts));
 
   let isRunning = false;
   let isCycleRequested = false;
@@ -73,7 +79,8 @@ export async function createSyncEngine({
 
   function canSync(): boolean {
     const { isOnline, failure } = status.getState();
-    return isRunning && isOnline && failure !== 'unauthenticated';
+    // A 401 for a token that has since been replaced shows no banner, so it must not pause sync.
+    return isRunning && isOnline && !(failure === 'unauthenticated' && needsSignIn());
   }
 
   async function runRequestedCycles(): Promise<void> {
@@ -115,7 +122,7 @@ export async function createSyncEngine({
   }
 
   return {
-    status,
+    status: { ...status, subscribe: listener => status.subscribe(isolateListener(listener)) },
     start() {
       handleNetworkState(network.getState());
       isRunning = true;
@@ -142,7 +149,7 @@ export async function createSyncEngine({
     },
     discardItem: changeId =>
       database.write(transaction => discardOutboxItem(transaction, changeId)),
-    onPulledPage: pulledPages.subscribe,
+    onPulledPage: listener => pulledPages.subscribe(isolateListener(listener)),
     async stop() {
       isRunning = false;
       subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
