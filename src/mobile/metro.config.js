@@ -1,11 +1,9 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { readBuildSettings } = require('./build.config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: ['../domain', '../../node_modules'].map(name => path.resolve(__dirname, name)),
+  // Babel compiles these settings into index.js, so a change must invalidate the cached output.
+  cacheVersion: JSON.stringify(readBuildSettings().app),
+});

@@ -1,0 +1,24 @@
+import { Dirs, FileSystem } from 'react-native-file-access';
+import Share from 'react-native-share';
+import type { FileSharer } from '../adapters';
+
+export function createFileSharer(): FileSharer {
+  return {
+    async shareText(text) {
+      await Share.open({ message: text, failOnCancel: false });
+    },
+    // A `data:` URL would need no file, but the library then derives the extension by itself.
+    async shareFile({ fileName, mimeType, content }) {
+      const directory = `${Dirs.CacheDir}/exports`;
+      // The receiving app can read a file after the sheet closes, so it stays until the next export.
+      if (await FileSystem.exists(directory)) await FileSystem.unlink(directory);
+      await FileSystem.mkdir(directory);
+      await FileSystem.writeFile(`${directory}/${fileName}`, content, 'utf8');
+      await Share.open({
+        url: `file://${encodeURI(directory)}/${encodeURIComponent(fileName)}`,
+        type: mimeType,
+        failOnCancel: false,
+      });
+    },
+  };
+}

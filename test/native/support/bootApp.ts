@@ -1,0 +1,36 @@
+import { AppRegistry } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
+import '@rnmapbox/maps/setup-jest';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+const BUILT_INS_MISSING_FROM_HERMES: [object, string[]][] = [
+  [globalThis, ['crypto', 'structuredClone', 'TextDecoder']],
+  [Array.prototype, ['toSorted']],
+  [
+    Intl,
+    [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+  ],
+];
+
+/** Evaluates index.js with Hermes's built-ins and returns the component that it registers. */
+export function bootApp() {
+  for (const [owner, names] of BUILT_INS_MISSING_FROM_HERMES) {
+    for (const name of names) Reflect.deleteProperty(owner, name);
+  }
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../../../src/mobile/index');
+  expect(registerComponent).toHaveBeenCalledWith('Reliefmark', expect.any(Function));
+  return registerComponent.mock.lastCall[1]();
+}
