@@ -1,8 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceDatabase } from '../database/deviceDatabase';
 import { type EventUpdates, listEventsAfter, type LocalEvent } from '../database/events';
+import { createEventIndex, type EventIndex } from '../services/eventQuery/eventIndex';
 
 const LOAD_PAGE_SIZE = 2000;
+/** Leaves the first second after a load or a commit to the screen that draws it. */
+const INDEXING_DELAY_MS = 1000;
+/** Small enough for a batch to fit between two frames. */
+const INDEXING_BATCH_SIZE = 200;
 
 export interface EventStoreState {
   loadState: 'loading' | 'loaded' | 'failed';
@@ -13,6 +18,8 @@ export interface EventStoreState {
   eventsById: ReadonlyMap<string, LocalEvent>;
   /** The difference from the previous state. Events of the initial load are not listed here. */
   updates: EventUpdates;
+  /** Sorts, filters and searches `eventsById`. The same object in every state. */
+  index: EventIndex;
   loadEvents(): Promise<void>;
 }
 
@@ -20,26 +27,40 @@ export type EventStore = StoreApi<EventStoreState>;
 
 /** Mirrors the `events` projection. The caller starts `loadEvents`. */
 export function createEventStore(database: DeviceDatabase): EventStore {
-  const eventsById = new Map<string, LocalEvent>();
+  const index = createEventIndex();
+  let isIndexing = false;
+
+  function runIndexingBatch(): void {
+    isIndexing = index.searchIndex.indexBatch(INDEXING_BATCH_SIZE);
+    if (isIndexing) setTimeout(runIndexingBatch, 0);
+  }
+
+  /** Builds the search index ahead of the first keystroke, which otherwise would have to. */
+  function scheduleIndexing(): void {
+    if (!isIndexing) setTimeout(runIndexingBatch, INDEXING_DELAY_MS);
+    isIndexing = true;
+  }
 
   /** Applies the page inside the read, so that a later commit cannot be overwritten by it. */
   function loadPage(afterId: string): Promise<string | undefined> {
     return database.read(async executor => {
       const events = await listEventsAfter(executor, afterId, LOAD_PAGE_SIZE);
-      for (const event of events) eventsById.set(event.id, event);
+      for (const event of events) index.setEvent(event.id, event);
       return events[LOAD_PAGE_SIZE - 1]?.id;
     });
   }
 
   const store = createStore<EventStoreState>(set => ({
     loadState: 'loading',
-    eventsById,
+    eventsById: index.eventsById,
+    index,
     updates: new Map(),
     async loadEvents() {
       try {
         let afterId: string | undefined = '';
         while (afterId !== undefined) afterId = await loadPage(afterId);
         set({ loadState: 'loaded', updates: new Map() });
+        scheduleIndexing();
       } catch {
         set({ loadState: 'failed', updates: new Map() });
       }
@@ -47,11 +68,9 @@ export function createEventStore(database: DeviceDatabase): EventStore {
   }));
 
   database.onCommit(({ events: updates }) => {
-    for (const [eventId, event] of updates) {
-      if (event) eventsById.set(eventId, event);
-      else eventsById.delete(eventId);
-    }
+    for (const [eventId, event] of updates) index.setEvent(eventId, event);
     store.setState({ updates });
+    scheduleIndexing();
   });
   return store;
 }

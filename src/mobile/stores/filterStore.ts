@@ -1,15 +1,15 @@
-import type { EventRecord, EventStatus, EventType } from '@reliefmark/domain';
+import type { EventRecord } from '@reliefmark/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { EMPTY_FILTER, type EventFilter } from '../services/eventQuery/eventFilter';
 
 /** The part of the filter that the map and the list share. An empty list matches every value. */
-export interface SharedFilter {
-  types: readonly EventType[];
-  statuses: readonly EventStatus[];
-}
+export type SharedFilter = Pick<EventFilter, 'types' | 'statuses'>;
 
-export interface FilterState extends SharedFilter {
-  updateFilter(update: Partial<SharedFilter>): void;
-  /** Clears whichever criterion would hide `event`. */
+export interface FilterState extends EventFilter {
+  updateFilter(update: Partial<EventFilter>): void;
+  /** Sets `criteria` and clears every other criterion, including the search text. */
+  replaceFilter(criteria?: Partial<EventFilter>): void;
+  /** Clears whichever shared criterion would hide `event`. */
   revealEvent(event: Pick<EventRecord, 'type' | 'status'>): void;
 }
 
@@ -17,13 +17,16 @@ export type FilterStore = StoreApi<FilterState>;
 
 export function createFilterStore(): FilterStore {
   return createStore<FilterState>(set => ({
-    types: [],
-    statuses: [],
+    ...EMPTY_FILTER,
     updateFilter: update => set(update),
+    replaceFilter: criteria => set({ ...EMPTY_FILTER, ...criteria }),
     revealEvent: ({ type, status }) =>
-      set(({ types, statuses }) => ({
-        types: types.length === 0 || types.includes(type) ? types : [],
-        statuses: statuses.length === 0 || statuses.includes(status) ? statuses : [],
-      })),
+      set(state => {
+        const hidesType = state.types.length > 0 && !state.types.includes(type);
+        const hidesStatus = state.statuses.length > 0 && !state.statuses.includes(status);
+        // An unchanged state keeps the list's selection and scroll position.
+        if (!hidesType && !hidesStatus) return state;
+        return { ...(hidesType && { types: [] }), ...(hidesStatus && { statuses: [] }) };
+      }),
   }));
 }

@@ -4,3 +4,10 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 export function normalizeSearchText(text: string): string {
   return text.normalize('NFKD').toLowerCase().replace(COMBINING_MARKS, '');
 }
+
+/** Whitespace, and ASCII, Latin-1 and general punctuation. */
+const WORD_SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u2027\u2212]+/;
+
+export function splitWords(normalizedText: string): string[] {
+  return normalizedText.split(WORD_SEPARATORS).filter(Boolean);
+}

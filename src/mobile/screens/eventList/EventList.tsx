@@ -1,0 +1,82 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardSegment } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import type { LocalEvent } from '../../database/events';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { SPACING } from '../../theme/theme';
+import { EventListHeader } from './EventListHeader';
+import { EventRow } from './EventRow';
+import type { EventListState } from './useEventList';
+import { useScrollAnchor } from './useScrollAnchor';
+
+/** `useScrollAnchor` takes its place. */
+const CONTENT_ANCHORING = { disabled: true };
+
+function getEventKey(event: LocalEvent): string {
+  return event.id;
+}
+
+export function EventList({ list }: { list: EventListState }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refresh = useAsyncAction(useWorkspace().sync.requestCycle);
+  const listRef = useRef<FlashListRef<LocalEvent>>(null);
+  useScrollToTop(listRef);
+  useScrollAnchor(listRef, list);
+
+  const { events, filter, origin, search } = list;
+  const lastEventId = events[events.length - 1]?.id;
+  const searchTerms = filter.searchText ? search.terms : null;
+  const openEvent = useCallback(
+    (eventId: string) => navigation.navigate('EventDetail', { eventId }),
+    [navigation],
+  );
+  const renderRow = useCallback<ListRenderItem<LocalEvent>>(
+    ({ item, index }) => (
+      <CardSegment isFirst={index === 0} isLast={item.id === lastEventId}>
+        <EventRow event={item} origin={origin} searchTerms={searchTerms} onPress={openEvent} />
+      </CardSegment>
+    ),
+    [lastEventId, openEvent, origin, searchTerms],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="event-list"
+      data={events}
+      keyExtractor={getEventKey}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={CONTENT_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      refreshing={refresh.isRunning}
+      onRefresh={refresh.run}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<EventListHeader list={list} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title={t('eventList.noMatch.title')}
+          hint={t('eventList.noMatch.hint')}
+        >
+          <Button
+            label={t('eventList.noMatch.showAll')}
+            variant="outline"
+            onPress={filter.replaceFilter}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

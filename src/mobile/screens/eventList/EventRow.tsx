@@ -1,0 +1,87 @@
+import { type Coordinates, getDistanceM, getEventReference } from '@reliefmark/domain';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { EventAddress, EventAvatar } from '../../components/event/EventHeading';
+import { SeverityBadge } from '../../components/event/SeverityBadge';
+import { SyncStateLabel } from '../../components/event/SyncStateLabel';
+import { Touchable } from '../../components/Touchable';
+import type { LocalEvent } from '../../database/events';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useMemberNames } from '../../hooks/useMemberNames';
+import { findExcerpt } from '../../services/search/findExcerpt';
+import { SPACING, useTheme } from '../../theme/theme';
+
+/** Above this text scale the avatar gives its width to the text. */
+const MAX_AVATAR_TEXT_SCALE = 1.5;
+
+interface EventRowProps {
+  event: LocalEvent;
+  /** Where distances are measured from. */
+  origin: Coordinates | null;
+  /** Null without a search. */
+  searchTerms: readonly string[] | null;
+  onPress(eventId: string): void;
+}
+
+/** Shows what a search can match and the row otherwise hides: reference, passage or author. */
+function SearchMatch({ event, terms }: { event: LocalEvent; terms: readonly string[] }): ReactNode {
+  const getMemberName = useMemberNames();
+  return (
+    <AppText variant="caption" tone="label" numberOfLines={1}>
+      {`${getEventReference(event.id)} · ${findExcerpt(event, terms) ?? getMemberName(event.authorId)}`}
+    </AppText>
+  );
+}
+
+export const EventRow = memo(function EventRow({
+  event,
+  origin,
+  searchTerms,
+  onPress,
+}: EventRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, textScale } = useTheme();
+  const { formatAge, formatDistance, formatEventType } = useFormatter();
+  const facts = [t('eventList.homelessCount', { count: event.homelessCount })];
+  if (origin) facts.push(formatDistance(getDistanceM(origin, event)));
+
+  return (
+    <Touchable testID="event-row" onPress={() => onPress(event.id)} style={styles.row}>
+      {textScale <= MAX_AVATAR_TEXT_SCALE && <EventAvatar event={event} />}
+      <View style={styles.content}>
+        <View style={[styles.line, styles.titleLine]}>
+          <AppText weight="bold" numberOfLines={2} style={styles.title}>
+            {formatEventType(event)}
+          </AppText>
+          <View style={styles.line}>
+            {event.syncState !== 'synced' && <SyncStateLabel syncState={event.syncState} />}
+            <AppText variant="caption" tone="secondary">
+              {formatAge(event.createdAt)}
+            </AppText>
+          </View>
+        </View>
+        <EventAddress address={event.address} numberOfLines={2} />
+        {searchTerms && <SearchMatch event={event} terms={searchTerms} />}
+        <View style={styles.line}>
+          <AppText variant="secondary" tone="secondary" style={styles.content}>
+            <AppText variant="secondary" weight="bold" color={colors.status[event.status].text}>
+              {t(`event.status.${event.status}`)}
+            </AppText>
+            {facts.map(fact => ` · ${fact.replace(' ', '\u00a0')}`).join('')}
+          </AppText>
+          <SeverityBadge severity={event.severity} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
+  content: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  titleLine: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,77 @@
+import type { LocalEvent } from '../../database/events';
+import { searchEvents, type SearchLabels, type SearchResult } from '../search/searchEvents';
+import type { EventReplacement, LiveView } from './changeJournal';
+import {
+  createFilterPredicate,
+  type EventFilter,
+  type EventPredicate,
+  type FilterContext,
+} from './eventFilter';
+import type { EventIndex, SortedView } from './eventIndex';
+import { replaceSortedEvents } from './eventOrder';
+import { computeTotals, type EventTotals, updateTotals } from './eventTotals';
+
+export interface EventSelection {
+  events: readonly LocalEvent[];
+  /** Ignores `statuses`, so that each status shows how many events choosing it would list. */
+  totals: EventTotals;
+  search: Omit<SearchResult, 'events'>;
+}
+
+interface SelectionOptions extends FilterContext {
+  searchLabels?: SearchLabels;
+  sortedView?: SortedView;
+}
+
+function filterReplacements(
+  replacements: readonly EventReplacement[],
+  matchesEvent: EventPredicate,
+): EventReplacement[] {
+  const keepMatch = (event: LocalEvent | null): LocalEvent | null =>
+    event && matchesEvent(event) ? event : null;
+  return replacements.map(({ previous, next }) => ({
+    previous: keepMatch(previous),
+    next: keepMatch(next),
+  }));
+}
+
+/** The events that match `filter`. After the first read, only changed events are examined. */
+export function createSelectionView(
+  index: EventIndex,
+  filter: EventFilter,
+  { searchLabels = new Map(), sortedView = index.newestFirst, ...context }: SelectionOptions,
+): LiveView<EventSelection> {
+  const { statuses, searchText } = filter;
+  const matchesOtherCriteria = createFilterPredicate({ ...filter, statuses: [] }, context);
+  const matchesStatus: EventPredicate = event =>
+    statuses.length === 0 || statuses.includes(event.status);
+
+  return index.createView<EventSelection>(
+    () => {
+      const { events: foundEvents, ...search } = searchEvents(
+        sortedView.listEvents(),
+        searchText,
+        index.searchIndex,
+        searchLabels,
+      );
+      const countedEvents = foundEvents.filter(matchesOtherCriteria);
+      return {
+        events: statuses.length === 0 ? countedEvents : countedEvents.filter(matchesStatus),
+        totals: computeTotals(countedEvents),
+        search,
+      };
+    },
+    ({ events, totals, search }, replacements) => {
+      const counted = filterReplacements(
+        replacements,
+        event => matchesOtherCriteria(event) && search.matchesEvent(event),
+      );
+      const listed = filterReplacements(counted, matchesStatus);
+      return {
+        events: replaceSortedEvents(events, listed, sortedView.compareEvents),
+        totals: updateTotals(totals, counted),
+        search,
+      };
+    },
+  );
+}
