@@ -1,6 +1,7 @@
 export * from './account';
 export * from './api';
 export * from './change';
+export * from './coordinateInput';
 export * from './email';
 export * from './errors';
 export * from './event';
