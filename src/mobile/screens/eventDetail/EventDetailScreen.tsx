@@ -1,6 +1,114 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { canDeleteEvent, getEventReference } from '@reliefmark/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button, ButtonRow } from '../../components/Button';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { MissingEventState } from '../../components/event/MissingEventState';
 import { Screen } from '../../components/Screen';
+import { HeaderIconButton } from '../../components/ScreenHeader';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useEvent } from '../../hooks/useEvents';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useAccount } from '../../hooks/useSession';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import type { StackScreenProps } from '../../navigation/routes';
+import { EventTimeline } from './EventTimeline';
+import { StatusSheet } from './StatusSheet';
 
-export function EventDetailScreen(): ReactNode {
-  return <Screen title="EventDetail" />;
+function UnavailableEvent(): ReactNode {
+  const { t } = useTranslation();
+  const { loadState, loadEvents } = useStore(useWorkspace().stores.events);
+  if (loadState === 'loading') return <LoadingState />;
+  if (loadState === 'loaded') return <MissingEventState />;
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title={t('eventDetail.loadFailed')}
+      hint={t('common.error.storage')}
+    >
+      <Button label={t('common.retry')} onPress={loadEvents} />
+    </EmptyState>
+  );
+}
+
+function EventDetail({ eventId }: { eventId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { recorder } = useWorkspace();
+  const { user } = useAccount();
+  const { requestConfirmation, showToast } = useFeedback();
+  const event = useEvent(eventId);
+  const [isStatusSheetOpen, setIsStatusSheetOpen] = useState(false);
+  const title = t('eventDetail.title', { reference: getEventReference(eventId) });
+
+  const deletion = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('eventDetail.delete.title'),
+      message: t('eventDetail.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await recorder.deleteEvent(eventId);
+    showToast(t('eventDetail.delete.done'));
+    navigation.goBack();
+  });
+
+  if (!event) {
+    return (
+      <Screen title={title} leading="back">
+        <UnavailableEvent />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      leading="back"
+      isScrollable={false}
+      actions={
+        <>
+          <HeaderIconButton
+            icon={Pencil}
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('EventForm', { eventId })}
+          />
+          {canDeleteEvent(user, event) && (
+            <HeaderIconButton icon={Trash} label={t('common.delete')} onPress={deletion.run} />
+          )}
+        </>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            isFlexible
+            variant="outline"
+            label={t('eventDetail.changeStatus')}
+            onPress={() => setIsStatusSheetOpen(true)}
+          />
+          <Button
+            isFlexible
+            label={t('event.addAction')}
+            onPress={() => navigation.navigate('AddAction', { eventId })}
+          />
+        </ButtonRow>
+      }
+    >
+      <EventTimeline event={event} />
+      {isStatusSheetOpen && (
+        <StatusSheet event={event} onClose={() => setIsStatusSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function EventDetailScreen({ route }: StackScreenProps<'EventDetail'>): ReactNode {
+  // A notification can replace the open screen's event with another.
+  return <EventDetail key={route.params.eventId} eventId={route.params.eventId} />;
 }
