@@ -38,6 +38,7 @@ export function CountsStrip({ tiles }: { tiles: CountTile[] }): ReactNode {
             </AppText>
             <AppText
               variant="caption"
+              maxScale={1.75}
               tone={isSelected ? 'primary' : 'secondary'}
               style={styles.text}
             >

@@ -1,5 +1,6 @@
 import Earth from 'lucide-react-native/icons/earth';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import Shapes from 'lucide-react-native/icons/shapes';
@@ -24,6 +25,7 @@ const SOURCES = [
   { key: 'mapbox', name: 'Mapbox', icon: MapIcon, url: 'https://www.mapbox.com/about/maps' },
   { key: 'geoNames', name: 'GeoNames', icon: Earth, url: 'https://www.geonames.org' },
   { key: 'openAddresses', name: 'OpenAddresses', icon: House, url: 'https://openaddresses.io' },
+  { key: 'cldr', name: 'Unicode CLDR', icon: Flag, url: 'https://cldr.unicode.org' },
   { key: 'lucide', name: 'Lucide', icon: Shapes, url: 'https://lucide.dev/license' },
 ] as const;
 

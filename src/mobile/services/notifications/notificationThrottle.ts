@@ -17,8 +17,8 @@ interface ThrottleDependencies {
 }
 
 /**
- * Shows at most three notifications and one summary in a minute. A batch that does not fit becomes
- * the summary, and what arrives after the summary waits for the next minute.
+ * Shows at most four notifications in a minute. A batch that goes past the third is shown as one
+ * summary, and what arrives after that waits for the next minute.
  */
 export function createNotificationThrottle({
   clock,
