@@ -1,0 +1,53 @@
+import type { Bounds } from '@reliefmark/domain';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import type { Formatter } from '../../services/formatter';
+import { findQuotaViolation, getQuotaUsage, measureBounds } from '../../services/map/tileRegions';
+
+/** A download must leave this much free, so that events can still be saved. */
+const RESERVED_DISK_BYTES = 100e6;
+
+export type DownloadObstacle = 'too_large' | 'quota_full' | 'disk_full' | 'offline';
+
+interface DownloadPlan {
+  /** The area's extent and its estimated size. */
+  summary: string;
+  obstacle: DownloadObstacle | null;
+}
+
+export function formatExtent(bounds: Bounds, { formatDistance }: Formatter): string {
+  const { widthM, heightM } = measureBounds(bounds);
+  return `${formatDistance(widthM)} × ${formatDistance(heightM)}`;
+}
+
+export function useIsOnline(): boolean {
+  return useStore(useWorkspace().sync.status, state => state.isOnline);
+}
+
+export function useDownloadPlan(bounds: Bounds): DownloadPlan {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const {
+    adapters: { deviceInfo, tilePacks },
+    stores,
+  } = useRuntime();
+  const regions = useStore(stores.offlineMaps, state => state.regions);
+  const isOnline = useIsOnline();
+  const [freeDiskBytes, setFreeDiskBytes] = useState(Infinity);
+  useEffect(() => {
+    // Unknown free space does not prevent a download.
+    deviceInfo.getFreeDiskBytes().then(setFreeDiskBytes, () => {});
+  }, [deviceInfo, regions.length]);
+
+  const extent = formatExtent(bounds, formatter);
+  const quotaViolation = findQuotaViolation(bounds, regions);
+  if (quotaViolation) return { summary: extent, obstacle: quotaViolation };
+  const sizeBytes = tilePacks!.estimateSizeBytes(bounds, getQuotaUsage(bounds));
+  const summary = t('offlineMaps.estimate', { extent, size: formatter.formatBytes(sizeBytes) });
+  if (sizeBytes + RESERVED_DISK_BYTES > freeDiskBytes) return { summary, obstacle: 'disk_full' };
+  return { summary, obstacle: isOnline ? null : 'offline' };
+}
