@@ -3,7 +3,12 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 function createQueryClient(): QueryClient {
   // A failure is shown at once with a Retry button, instead of being retried behind a spinner.
-  return new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
 }
 
 /** Caches API responses in memory. Mount it per session, so that a sign-out drops the cache. */

@@ -1,4 +1,4 @@
-import type { Passkey } from '@reliefmark/domain';
+import { ApiError, type Passkey } from '@reliefmark/domain';
 import type { PasskeyClient, PasskeyOutcome } from '../../platform/adapters';
 import type { ApiClient } from '../apiClient';
 
@@ -27,5 +27,11 @@ export async function registerPasskey(
 /** Resolves to the remaining passkeys. */
 export async function removePasskey(api: ApiClient, passkeyId: string): Promise<Passkey[]> {
   const path = `/auth/passkeys/${encodeURIComponent(passkeyId)}`;
-  return (await api.sendRequest<{ passkeys: Passkey[] }>('DELETE', path)).passkeys;
+  try {
+    return (await api.sendRequest<{ passkeys: Passkey[] }>('DELETE', path)).passkeys;
+  } catch (error) {
+    // Another device, or a request whose response was lost, has already removed it.
+    if (error instanceof ApiError && error.status === 404) return listPasskeys(api);
+    throw error;
+  }
 }
