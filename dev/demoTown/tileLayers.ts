@@ -1,4 +1,5 @@
 import type { Feature, Geometry } from 'geojson';
+import { COASTLINE } from './coastline';
 import { BASEMAP_BOUNDS, BASEMAP_MIN_ZOOM } from './coverage';
 import { type DemoFeature, readDemoFeatures } from './features';
 
@@ -17,8 +18,8 @@ type Rule = [tag: string, values: RegExp, layer: string, kind: string, minZoom: 
 const RULES: Record<DemoFeature['geometryType'], Rule[]> = {
   unknown: [],
   point: [
-    ['place', /^(city|town)$/, 'place', 'city', BASEMAP_MIN_ZOOM],
-    ['place', /^suburb$/, 'place', 'suburb', 11],
+    ['place', /^city$/, 'place', 'city', BASEMAP_MIN_ZOOM],
+    ['place', /^(town|suburb)$/, 'place', 'suburb', 11],
     ['place', /^(neighbourhood|hamlet)$/, 'place', 'neighbourhood', 14],
     ['amenity', /^(school|college|hospital|clinic|police|fire_station)$/, 'facility', 'point', 14],
   ],
@@ -75,6 +76,7 @@ export function loadTileFeatures(): TileFeature[] {
       [east, north],
       [west, north],
     ]),
+    createPolygonFeature('sea', [...COASTLINE, [east, south], [west, south]]),
   ];
   for (const feature of readDemoFeatures()) {
     const classification = classifyFeature(feature);

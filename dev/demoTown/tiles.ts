@@ -8,7 +8,7 @@ import { BASEMAP_BOUNDS, BASEMAP_MAX_ZOOM, BASEMAP_MIN_ZOOM } from './coverage';
 import { loadTileFeatures, type TileFeature } from './tileLayers';
 
 /** Increment when the tiles' content changes, so that existing caches are rebuilt. */
-const TILE_SET_VERSION = 1;
+const TILE_SET_VERSION = 2;
 const TILE_DIRECTORY = fileURLToPath(
   new URL(`../../.cache/demo-tiles-${TILE_SET_VERSION}`, import.meta.url),
 );

@@ -74,6 +74,7 @@ function createShapeLayers(source: string, colors: BasemapColors): LayerSpecific
       type: 'fill',
       paint: { 'fill-color': colors.land, 'fill-antialias': false },
     },
+    { ...selectLayer('sea'), type: 'fill', paint: { 'fill-color': colors.water } },
     {
       ...selectLayer('landuse'),
       type: 'fill',
