@@ -6,6 +6,7 @@ import {
   groupByKey,
   isGeocodeUpdate,
 } from '@reliefmark/domain';
+import type { SqlValue } from '../platform/sql';
 import {
   executeForValues,
   markEventChanged,
@@ -86,43 +87,45 @@ export async function findChanges(
   return (await executeForValues<ChangeRow>(executor, sql, values)).map(decodeRow);
 }
 
+const CHANGE_COLUMNS = [
+  'sequence',
+  'id',
+  'event_id',
+  'author_id',
+  'kind',
+  'state',
+  'attempts',
+  'error_code',
+  'error_message',
+  'content',
+];
+
+function encodeRow({ sequence, change, state, attempts, lastError }: StoredChange): SqlValue[] {
+  return [
+    sequence,
+    change.id,
+    getChangeEventId(change),
+    // A newer server may log a change that has no author.
+    String(change.authorId),
+    getChangeKind(change),
+    state,
+    attempts,
+    lastError?.code ?? null,
+    lastError?.message ?? null,
+    JSON.stringify(change),
+  ];
+}
+
 export async function writeChanges(
   transaction: Transaction,
   rows: readonly StoredChange[],
 ): Promise<void> {
-  await replaceRows(
-    transaction,
-    'changes',
-    [
-      'sequence',
-      'id',
-      'event_id',
-      'author_id',
-      'kind',
-      'state',
-      'attempts',
-      'error_code',
-      'error_message',
-      'content',
-    ],
-    rows.map(({ sequence, change, state, attempts, lastError }) => {
-      const eventId = getChangeEventId(change);
-      markEventChanged(transaction, eventId);
-      return [
-        sequence,
-        change.id,
-        eventId,
-        // A newer server may log a change that has no author.
-        String(change.authorId),
-        getChangeKind(change),
-        state,
-        attempts,
-        lastError?.code ?? null,
-        lastError?.message ?? null,
-        JSON.stringify(change),
-      ];
-    }),
-  );
+  for (const row of rows) markEventChanged(transaction, getChangeEventId(row.change));
+  // On SQLite 3.11, one INSERT that mixes given and NULL rowids can corrupt the table and its indexes.
+  const heldRows = rows.filter(row => row.sequence !== null);
+  const newRows = rows.filter(row => row.sequence === null);
+  await replaceRows(transaction, 'changes', CHANGE_COLUMNS, heldRows.map(encodeRow));
+  await replaceRows(transaction, 'changes', CHANGE_COLUMNS, newRows.map(encodeRow));
 }
 
 /** Moves the rows that still exist to `state`. With `error` it counts an attempt, else clears them. */

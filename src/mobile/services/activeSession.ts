@@ -55,6 +55,14 @@ function isSessionRefused({ status, code }: ApiError): boolean {
   return status === 401 && code !== 'invalid_code' && code !== 'invalid_passkey';
 }
 
+function readTokenSubject(token: string): string | undefined {
+  try {
+    return decodeJwt(token).sub;
+  } catch {
+    return undefined;
+  }
+}
+
 export async function loadStoredAccount({
   secureStore,
   settings,
@@ -88,7 +96,7 @@ export function createActiveSession(
     if (!account.getState().token && !hasEnded) {
       const token = await secureStore.getItem(TOKEN_KEY);
       // A crash during a change of user can leave another user's token.
-      if (token && decodeJwt(token).sub === user.id)
+      if (token && readTokenSubject(token) === user.id)
         account.setState(state => ({ token: state.token ?? token }));
     }
     return account.getState().token;

@@ -11,12 +11,11 @@ export interface ServerClock {
   recordServerTime(serverTime: string): ClockSample;
 }
 
-export function createServerClock(clock: Clock, storedSample: ClockSample | null): ServerClock {
-  let sample = storedSample;
+export function createServerClock(clock: Clock, initialSample: ClockSample): ServerClock {
+  let sample = initialSample;
   return {
     getTime() {
       const deviceTimeMs = clock.getTime();
-      if (!sample) return deviceTimeMs;
       const { serverTimeMs, clockOffsetMs } = sample;
       // When a clock that read 1970 is corrected, the offset is stale and the device time is right.
       const plausibleTimeMs = [deviceTimeMs + clockOffsetMs, deviceTimeMs].find(

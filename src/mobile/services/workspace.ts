@@ -74,10 +74,12 @@ async function assembleWorkspace(
   database: DeviceDatabase,
 ): Promise<Workspace> {
   const { api } = session;
-  const userId = session.account.getState().user.id;
+  const { id: userId, lastContactAt, createdAt } = session.account.getState().user;
+  const storedSample = await database.read(executor => readMetadata(executor, 'clockSample'));
+  // A new database has no sample, but the account holds a recent server time.
   const serverClock = createServerClock(
     adapters.clock,
-    await database.read(executor => readMetadata(executor, 'clockSample')),
+    storedSample ?? { serverTimeMs: Date.parse(lastContactAt ?? createdAt), clockOffsetMs: 0 },
   );
   const storedMembership = await database.read(executor => readMetadata(executor, 'membership'));
   const membership = createStore(() => storedMembership ?? { version: 0, members: [] });
