@@ -48,6 +48,7 @@ function createDriver(
 export function createModernSqlDriver({ directory }: { directory?: string } = {}): TestSqlDriver {
   return createDriver(fileName => {
     const database = new Database(directory ? join(directory, fileName) : ':memory:');
+    if (!directory) database.exec('PRAGMA temp_store = MEMORY');
     const statements = new Map<string, Database.Statement>();
     return {
       runStatement(sql, parameters) {
