@@ -31,11 +31,12 @@ export function createEventStore(database: DeviceDatabase): EventStore {
   let isIndexing = false;
 
   function runIndexingBatch(): void {
+    index.newestFirst.listEvents();
     isIndexing = index.searchIndex.indexBatch(INDEXING_BATCH_SIZE);
     if (isIndexing) setTimeout(runIndexingBatch, 0);
   }
 
-  /** Builds the search index ahead of the first keystroke, which otherwise would have to. */
+  /** Sorts and indexes the events in idle time, ahead of the list and of the first keystroke. */
   function scheduleIndexing(): void {
     if (!isIndexing) setTimeout(runIndexingBatch, INDEXING_DELAY_MS);
     isIndexing = true;

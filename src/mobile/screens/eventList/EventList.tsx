@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -16,6 +16,10 @@ import { EventRow } from './EventRow';
 import type { EventListState } from './useEventList';
 import { useScrollAnchor } from './useScrollAnchor';
 
+/** FlashList keeps a layout for each item that it is given, so it gets them a page at a time. */
+const PAGE_SIZE = 200;
+/** Rows outside the window are drawn only once the user scrolls, and not for each keystroke. */
+const DRAW_DISTANCE = { atTop: 0, scrolled: 250 };
 /** `useScrollAnchor` takes its place. */
 const CONTENT_ANCHORING = { disabled: true };
 
@@ -32,6 +36,9 @@ export function EventList({ list }: { list: EventListState }): ReactNode {
   useScrollAnchor(listRef, list);
 
   const { events, filter, origin, search } = list;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const rows = useMemo(() => events.slice(0, rowLimit), [events, rowLimit]);
   const lastEventId = events[events.length - 1]?.id;
   const searchTerms = filter.searchText ? search.terms : null;
   const openEvent = useCallback(
@@ -51,7 +58,11 @@ export function EventList({ list }: { list: EventListState }): ReactNode {
     <FlashList
       ref={listRef}
       testID="event-list"
-      data={events}
+      data={rows}
+      drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
+      onEndReachedThreshold={5}
       keyExtractor={getEventKey}
       renderItem={renderRow}
       maintainVisibleContentPosition={CONTENT_ANCHORING}

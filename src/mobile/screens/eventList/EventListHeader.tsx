@@ -9,21 +9,25 @@ import { EventCountsStrip } from '../../components/event/EventCountsStrip';
 import { toggleValue } from '../../components/OptionList';
 import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { SearchField } from '../../components/TextField';
+import { describeFilter } from '../../services/eventQuery/describeFilter';
 import { UNCLOSED_STATUSES } from '../../services/eventQuery/eventFilter';
 import { SPACING, useTheme } from '../../theme/theme';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterChips } from './FilterChips';
 import type { EventListState } from './useEventList';
 
-/** In a lower window, the counts strip and the keyboard would leave no room for a search result. */
+/** In a lower window, the counts strip gives way to the results of a search or a filter. */
 const MIN_FULL_HEADER_WINDOW_HEIGHT = 740;
 
 export function EventListHeader({ list }: { list: EventListState }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { textScale } = useTheme();
   const { height } = useWindowDimensions();
   const { filter, origin, sortOrder, totals } = list;
   const { hasHomeless, searchText, statuses, updateFilter } = filter;
+  const showsCounts =
+    height >= MIN_FULL_HEADER_WINDOW_HEIGHT * textScale ||
+    describeFilter({ ...filter, statuses: [], hasHomeless: false }, t, i18n.language).length === 0;
 
   /** The tile sets the statuses that it counts, and removes them again if the user chose none. */
   function toggleHomeless(countedStatuses: readonly EventStatus[]): void {
@@ -35,7 +39,7 @@ export function EventListHeader({ list }: { list: EventListState }): ReactNode {
     <View style={styles.header}>
       <SessionExpiredBanner />
       <FirstDownloadBanner />
-      {(!searchText || height >= MIN_FULL_HEADER_WINDOW_HEIGHT * textScale) && (
+      {showsCounts && (
         <EventCountsStrip
           totals={totals}
           filter={filter}

@@ -28,8 +28,9 @@ interface EventRowProps {
 /** Shows what a search can match and the row otherwise hides: reference, passage or author. */
 function SearchMatch({ event, terms }: { event: LocalEvent; terms: readonly string[] }): ReactNode {
   const getMemberName = useMemberNames();
+  const lineCount = Math.round(useTheme().textScale);
   return (
-    <AppText variant="caption" tone="label" numberOfLines={1}>
+    <AppText variant="caption" tone="label" numberOfLines={lineCount}>
       {`${getEventReference(event.id)} · ${findExcerpt(event, terms) ?? getMemberName(event.authorId)}`}
     </AppText>
   );
@@ -69,7 +70,7 @@ export const EventRow = memo(function EventRow({
             <AppText variant="secondary" weight="bold" color={colors.status[event.status].text}>
               {t(`event.status.${event.status}`)}
             </AppText>
-            {facts.map(fact => ` · ${fact.replace(' ', '\u00a0')}`).join('')}
+            {facts.map(fact => `\u00a0· ${fact.replace(' ', '\u00a0')}`).join('')}
           </AppText>
           <SeverityBadge severity={event.severity} />
         </View>

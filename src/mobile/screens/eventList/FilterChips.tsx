@@ -44,7 +44,8 @@ function MultipleChoiceChip<Value extends string | number>({
               {values.length > 0 && (
                 <Button
                   label={t('eventList.filter.clear')}
-                  variant="text"
+                  variant="outline"
+                  isFlexible
                   onPress={() => onChange([])}
                 />
               )}

@@ -76,11 +76,11 @@ export function DailyChart({ summary }: { summary: SummaryState }): ReactNode {
     count: eventCount,
     onPress: () => openList({ period: 'all', dayStartMs }),
   }));
-  const Chart = textScale > MAX_COLUMN_TEXT_SCALE ? FigureRows : DayColumns;
+  const hasColumns = textScale <= MAX_COLUMN_TEXT_SCALE;
 
   return (
     <Card title={t('summary.perDay.title')}>
-      <Chart figures={figures} />
+      {hasColumns ? <DayColumns figures={figures} /> : <FigureRows figures={figures} />}
       {(hasEarlierPage || hasLaterPage) && (
         <View style={styles.pager}>
           <IconButton
@@ -91,7 +91,7 @@ export function DailyChart({ summary }: { summary: SummaryState }): ReactNode {
             onPress={() => setPageEndTimesMs([earlierTimeMs!, ...pageEndTimesMs])}
           />
           <AppText variant="secondary" tone="secondary" aria-live="polite" style={styles.range}>
-            {`${figures[0]!.label} – ${figures[figures.length - 1]!.label}`}
+            {hasColumns && `${figures[0]!.label} – ${figures[figures.length - 1]!.label}`}
           </AppText>
           <IconButton
             icon={ChevronRight}

@@ -44,6 +44,15 @@ export interface FilterContext {
 
 export type EventPredicate = (event: LocalEvent) => boolean;
 
+export const matchAnyEvent: EventPredicate = () => true;
+
+export function filterEvents(
+  events: readonly LocalEvent[],
+  matchesEvent: EventPredicate,
+): readonly LocalEvent[] {
+  return matchesEvent === matchAnyEvent ? events : events.filter(matchesEvent);
+}
+
 /** The start of the local calendar day that is `dayOffset` days after the day of `timeMs`. */
 export function getDayStartMs(timeMs: number, dayOffset = 0): number {
   return startOfDay(addDays(timeMs, dayOffset)).getTime();
@@ -68,6 +77,8 @@ export function createFilterPredicate(
   const startMs = dayStartMs ?? getPeriodStartMs(filter.period, nowMs);
   const startTime = startMs === null ? null : toTimestamp(startMs);
   const endTime = dayStartMs === null ? null : toTimestamp(getDayStartMs(dayStartMs, 1));
+  const criteria = [types, statuses, severities, startTime, isMine, hasNoAction, hasHomeless];
+  if (!criteria.some(Boolean)) return matchAnyEvent;
   return event =>
     (!types || types.has(event.type)) &&
     (!statuses || statuses.has(event.status)) &&

@@ -3,9 +3,11 @@ import { searchEvents, type SearchLabels, type SearchResult } from '../search/se
 import type { EventReplacement, LiveView } from './changeJournal';
 import {
   createFilterPredicate,
+  EMPTY_FILTER,
   type EventFilter,
   type EventPredicate,
   type FilterContext,
+  filterEvents,
 } from './eventFilter';
 import type { EventIndex, SortedView } from './eventIndex';
 import { replaceSortedEvents } from './eventOrder';
@@ -43,8 +45,7 @@ export function createSelectionView(
 ): LiveView<EventSelection> {
   const { statuses, searchText } = filter;
   const matchesOtherCriteria = createFilterPredicate({ ...filter, statuses: [] }, context);
-  const matchesStatus: EventPredicate = event =>
-    statuses.length === 0 || statuses.includes(event.status);
+  const matchesStatus = createFilterPredicate({ ...EMPTY_FILTER, statuses }, context);
 
   return index.createView<EventSelection>(
     () => {
@@ -54,9 +55,9 @@ export function createSelectionView(
         index.searchIndex,
         searchLabels,
       );
-      const countedEvents = foundEvents.filter(matchesOtherCriteria);
+      const countedEvents = filterEvents(foundEvents, matchesOtherCriteria);
       return {
-        events: statuses.length === 0 ? countedEvents : countedEvents.filter(matchesStatus),
+        events: filterEvents(countedEvents, matchesStatus),
         totals: computeTotals(countedEvents),
         search,
       };

@@ -1,7 +1,7 @@
 import type { LocalEvent } from '../../database/events';
 import { normalizeSearchText } from './normalizeText';
 
-const LEADING_WORD_COUNT = 2;
+const LEADING_WORD_COUNT = 1;
 const MAX_WORD_COUNT = 20;
 
 /** The passage of the notes or actions with the first of `terms` that the address does not show. */

@@ -1,12 +1,13 @@
 import { EVENT_TYPES, type Member } from '@reliefmark/domain';
 import type { TFunction } from 'i18next';
 import type { LocalEvent } from '../../database/events';
-import type { EventPredicate } from '../eventQuery/eventFilter';
+import { type EventPredicate, matchAnyEvent } from '../eventQuery/eventFilter';
 import { normalizeSearchText, splitWords } from './normalizeText';
 import type { SearchIndex } from './searchIndex';
 import { findCorrections } from './typoCorrection';
 
 const REFERENCE_LENGTH = 6;
+const MIN_REFERENCE_PREFIX_LENGTH = 2;
 /** Text with more unknown terms is not a misspelling, and each one costs a scan of all events. */
 const MAX_UNKNOWN_TERM_COUNT = 3;
 
@@ -18,7 +19,7 @@ export interface SearchResult {
   events: readonly LocalEvent[];
   /** Applies the same search to an event that arrives later. */
   matchesEvent: EventPredicate;
-  /** The normalised terms, each misspelt one replaced by its corrections. */
+  /** The normalised terms and their corrections. */
   terms: string[];
   corrections: string[];
 }
@@ -57,6 +58,7 @@ function requireAll(predicates: EventPredicate[]): EventPredicate {
 }
 
 function requireAny(predicates: EventPredicate[]): EventPredicate {
+  if (predicates.length === 0) return () => false;
   return predicates.reduceRight((rest, first) => event => first(event) || rest(event));
 }
 
@@ -72,7 +74,7 @@ export function searchEvents(
 ): SearchResult {
   const words = splitWords(normalizeSearchText(searchText));
   if (words.length === 0) {
-    return { events: allEvents, matchesEvent: () => true, terms: [], corrections: [] };
+    return { events: allEvents, matchesEvent: matchAnyEvent, terms: [], corrections: [] };
   }
   // A whole name is one term, so that "Boat team 2" does not find Boat team 3 at house 2.
   const phrase = words.join(' ');
@@ -117,7 +119,7 @@ export function searchEvents(
   );
   const lenientPredicates = terms.map(term => {
     const corrections = correctionsByTerm.get(term);
-    const predicates = [...(corrections ?? []), term].map(createTermPredicate);
+    const predicates = (corrections ?? [term]).map(createTermPredicate);
     if (corrections && [REFERENCE_LENGTH / 2, REFERENCE_LENGTH].includes(term.length)) {
       const part = normalizeReference(term);
       predicates.push(event => {
@@ -127,9 +129,12 @@ export function searchEvents(
     }
     return requireAny(predicates);
   });
+  const { events, matchesEvent } = runSearch(lenientPredicates, MIN_REFERENCE_PREFIX_LENGTH);
+  const corrections = [...correctionsByTerm.values()].flat();
   return {
-    ...runSearch(lenientPredicates, 2),
-    terms: terms.flatMap(term => correctionsByTerm.get(term) ?? term),
-    corrections: [...correctionsByTerm.values()].flat(),
+    events,
+    matchesEvent: requireAny([exactResult.matchesEvent, matchesEvent]),
+    terms: [...terms, ...corrections],
+    corrections,
   };
 }
