@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { Coordinates } from '@reliefmark/domain';
+import type { GeoJSONSource } from 'maplibre-gl';
 import type { MapElement } from '../../../dev/preview/standIns/map/MapLibreRenderer';
 
 /** A pin's head and a cluster are drawn this many pixels above their position. */
@@ -121,4 +122,19 @@ export async function tapPin(page: Page, eventId: string) {
   await waitForMapIdle(page);
   const { x, y } = (await findPin())!;
   await page.mouse.click(x, y);
+}
+
+/** Returns a function that lists the feature count of each later update of a GeoJSON source. */
+export async function recordSourceUpdates(page: Page, sourceId: string) {
+  const handle = await getMap(page).evaluateHandle(({ map }: MapElement, id) => {
+    const featureCounts: number[] = [];
+    const source = map!.getSource<GeoJSONSource>(id)!;
+    const setData = source.setData.bind(source);
+    source.setData = data => {
+      featureCounts.push((data as GeoJSON.FeatureCollection).features.length);
+      return setData(data);
+    };
+    return featureCounts;
+  }, sourceId);
+  return () => handle.jsonValue();
 }

@@ -1,7 +1,7 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { compareStrings, getEnclosingBounds } from '@reliefmark/domain';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { usePinData } from '../../components/map/usePinData';
@@ -13,6 +13,7 @@ import { useAccount } from '../../hooks/useSession';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { TabRoutes } from '../../navigation/routes';
 import type { MapPress } from '../../platform/map';
+import { createFilterPredicate, EMPTY_FILTER } from '../../services/eventQuery/eventFilter';
 import type { PinData } from '../../services/map/pinData';
 import { resolvePinPress } from '../../services/map/pinPress';
 import { fitBounds, type Padding } from '../../services/map/viewport';
@@ -20,6 +21,8 @@ import { type HomeCamera, useHomeCamera } from './useHomeCamera';
 
 /** Keeps pins clear of the chips, the buttons and the legend. A pin stands above its position. */
 const CONTROLS_PADDING: Padding = { top: 116, right: 96, bottom: 112, left: 40 };
+/** With large text the banners can leave no room at all. */
+const MAX_BANNER_PADDING = 100;
 const PREVIEW_MARGIN = 32;
 
 export interface HomeMap {
@@ -39,7 +42,8 @@ export interface HomeMap {
 
 export function useHomeMap(): HomeMap {
   const { location } = useRuntime().stores;
-  const { events, filter } = useWorkspace().stores;
+  const { serverClock, stores, userId } = useWorkspace();
+  const { events, filter } = stores;
   const hasRegion = Boolean(useAccount().body?.regionBounds);
   const insets = useSafeAreaInsets();
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Map'>>();
@@ -52,18 +56,23 @@ export function useHomeMap(): HomeMap {
 
   const types = useFocusedStore(filter, state => state.types);
   const statuses = useFocusedStore(filter, state => state.statuses);
-  const matchesFilter = useCallback(
-    ({ type, status }: LocalEvent) =>
-      (types.length === 0 || types.includes(type)) &&
-      (statuses.length === 0 || statuses.includes(status)),
-    [statuses, types],
+  const matchesFilter = useMemo(
+    () =>
+      createFilterPredicate(
+        { ...EMPTY_FILTER, types, statuses },
+        { userId, nowMs: serverClock.getTime() },
+      ),
+    [serverClock, statuses, types, userId],
   );
 
   const camera = useHomeCamera();
   const { controller } = camera;
   const pinData = usePinData(controller, matchesFilter, focusedEventId);
   const topPadding = CONTROLS_PADDING.top + insets.top;
-  const padding = { ...CONTROLS_PADDING, top: topPadding + bannersHeight };
+  const padding = {
+    ...CONTROLS_PADDING,
+    top: topPadding + Math.min(bannersHeight, MAX_BANNER_PADDING),
+  };
   const listMatches = (): LocalEvent[] =>
     [...events.getState().eventsById.values()].filter(matchesFilter);
 
