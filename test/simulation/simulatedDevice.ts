@@ -59,7 +59,10 @@ export function createSimulatedDevice(world: World, index: number, sql: TestSqlD
 
   /** Mirrors each workspace in the store that the screens read. */
   function observeSessions() {
-    device.getSessions().state.subscribe(state => {
+    const sessions = device.getSessions();
+    sessions.state.subscribe(state => {
+      // A crashed process can still receive the response to its last request.
+      if (sessions !== device.getSessions()) return;
       eventStore = null;
       if (state.phase !== 'member') return;
       const store = (eventStore = createEventStore(state.workspace.database));

@@ -32,7 +32,7 @@ describe.each(SQL_DRIVER_CASES)('on $version', ({ createSqlDriver }) => {
     test('that is repeated with the same id stores one event and one action, and removes the draft', async () => {
       const { device, ids, recorder } = await createFixture();
       const eventId = ids.createUuid();
-      const payload = buildEventPayload({ notes: "São João 🌊 '); --", lat: -34.123456789012345 });
+      const payload = buildEventPayload({ notes: "São João 🌊 '); --", lat: -100 / 3 });
       const saveForm = () =>
         recorder.createEvent(eventId, payload, {
           firstActionText: 'Evacuated',

@@ -161,12 +161,16 @@ export function createActiveSession(
       const token = await getToken().catch(() => null);
       hasEnded = true;
       account.setState({ token: null });
-      if (token)
-        createTokenClient(token)
-          .sendRequest('POST', '/auth/sign-out')
-          .catch(() => {});
-      await settings.removeItem(ACCOUNT_KEY);
-      await secureStore.removeItem(TOKEN_KEY);
+      try {
+        await settings.removeItem(ACCOUNT_KEY);
+        await secureStore.removeItem(TOKEN_KEY);
+      } finally {
+        // Sent last, so that a crash cannot leave the app signed in with a revoked token.
+        if (token)
+          createTokenClient(token)
+            .sendRequest('POST', '/auth/sign-out')
+            .catch(() => {});
+      }
     },
   };
 }
