@@ -85,4 +85,9 @@ function readBuildSettings({ isRelease = false, environment = readEnvironment() 
 
 module.exports = { readBuildSettings };
 
-if (require.main === module) console.log(JSON.stringify(readBuildSettings()));
+// Prints only the sections named as arguments, because `pod install --verbose` logs the output.
+if (require.main === module) {
+  const settings = readBuildSettings();
+  const sections = process.argv.slice(2).map(name => [name, settings[name]]);
+  console.log(JSON.stringify(Object.fromEntries(sections)));
+}

@@ -1,5 +1,9 @@
 const path = require('node:path');
 
+// Babel compiles these into index.js. They take precedence over the builder's .env file.
+process.env.RELIEFMARK_SERVER_URL = 'https://relief.example';
+process.env.RELIEFMARK_MAPBOX_TOKEN = 'pk.jest';
+
 /** Packages that publish ES modules, Flow or TypeScript, beside those named after React Native. */
 const UNCOMPILED_PACKAGES = [
   '@bacons',

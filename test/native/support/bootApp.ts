@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import '@rnmapbox/maps/setup-jest';
@@ -23,6 +24,10 @@ const BUILT_INS_MISSING_FROM_HERMES: [object, string[]][] = [
     ],
   ],
 ];
+
+// Timers advance only while a test waits for an element, so the timeout counts virtual time.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] });
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Evaluates index.js with Hermes's built-ins and returns the component that it registers. */
 export function bootApp() {

@@ -18,8 +18,8 @@ NativeModules.PlatformConstants.getConstants = () => ({
 });
 
 Object.assign(globalThis, {
-  RN$Bridgeless: true,
-  RN$registerCallableModule() {},
+  // Without it, react-native-get-random-values assumes a remote debugger.
+  nativeCallSyncHook() {},
   WebSocket: jest.requireActual('react-native/Libraries/WebSocket/WebSocket').default,
   XMLHttpRequest: jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default,
 });
