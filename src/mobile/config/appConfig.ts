@@ -5,6 +5,6 @@ export interface AppConfig {
 
 /** The builder's settings that are compiled into the JavaScript bundle. */
 export interface NativeAppConfig extends AppConfig {
-  /** Without a token, the app has no street map. */
+  /** Without a token, the app shows no map. */
   mapboxAccessToken: string | null;
 }
