@@ -13,6 +13,7 @@ const MAX_ICON_TEXT_SCALE = 1.5;
 
 interface ListRowProps extends PropsWithChildren, Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
+  titleTone?: 'primary' | 'link';
   subtitle?: string | null;
   icon?: IconGlyph;
   iconColors?: ColorPair;
@@ -25,6 +26,7 @@ interface ListRowProps extends PropsWithChildren, Pick<TouchableProps, 'role' | 
 
 export function ListRow({
   title,
+  titleTone,
   subtitle,
   icon,
   iconColors,
@@ -40,7 +42,9 @@ export function ListRow({
     <>
       {icon && textScale <= MAX_ICON_TEXT_SCALE && <IconCircle icon={icon} colors={iconColors} />}
       <View style={styles.text}>
-        <AppText weight="bold">{title}</AppText>
+        <AppText weight="bold" tone={titleTone}>
+          {title}
+        </AppText>
         {subtitle ? (
           <AppText variant="secondary" tone="secondary">
             {subtitle}

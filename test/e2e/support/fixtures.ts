@@ -11,8 +11,9 @@ import {
 export { expect };
 export { getControls, sendCommand, setControls } from './previewDevice';
 
-/** Chromium itself logs these for an HTTP error status and for software WebGL. */
-const BROWSER_MESSAGES = /Failed to load resource|GL Driver Message|software WebGL/;
+/** Chromium itself logs these for an HTTP error status, software WebGL and a cancelled socket. */
+const BROWSER_MESSAGES =
+  /Failed to load resource|GL Driver Message|software WebGL|WebSocket is closed before/;
 
 interface TestFixtures {
   team: TestTeam;
