@@ -2,9 +2,7 @@ import type { EventRecord } from '@reliefmark/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_FILTER, type EventFilter } from '../services/eventQuery/eventFilter';
 
-/** The part of the filter that the map and the list share. An empty list matches every value. */
-export type SharedFilter = Pick<EventFilter, 'types' | 'statuses'>;
-
+/** The list applies every criterion; the map shares `types` and `statuses` with it. */
 export interface FilterState extends EventFilter {
   updateFilter(update: Partial<EventFilter>): void;
   /** Sets `criteria` and clears every other criterion, including the search text. */

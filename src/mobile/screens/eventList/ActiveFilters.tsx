@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { describeFilter } from '../../services/eventQuery/describeFilter';
 import { EMPTY_FILTER } from '../../services/eventQuery/eventFilter';
@@ -40,11 +41,7 @@ export function ActiveFilters({ list }: { list: EventListState }): ReactNode {
             </Touchable>
           ))}
           {criteria.length > 1 && (
-            <Touchable onPress={filter.replaceFilter} style={[styles.target, styles.clearButton]}>
-              <AppText variant="secondary" weight="bold" tone="link">
-                {t('eventList.filter.clearAll')}
-              </AppText>
-            </Touchable>
+            <TextButton label={t('eventList.filter.clearAll')} onPress={filter.replaceFilter} />
           )}
         </View>
       )}
@@ -82,5 +79,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primarySoft.fill,
   },
   label: { flexShrink: 1 },
-  clearButton: { paddingHorizontal: SPACING.sm },
 }));

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FlashListCell } from '../../components/FlashListCell';
 import type { LocalEvent } from '../../database/events';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -20,6 +21,8 @@ import { useScrollAnchor } from './useScrollAnchor';
 const PAGE_SIZE = 200;
 /** Rows outside the window are drawn only once the user scrolls, and not for each keystroke. */
 const DRAW_DISTANCE = { atTop: 0, scrolled: 250 };
+/** Each batch costs a layout pass, and the default batch has two rows. */
+const DRAW_OPTIONS = { initialDrawBatchSize: 10 };
 /** `useScrollAnchor` takes its place. */
 const CONTENT_ANCHORING = { disabled: true };
 
@@ -65,6 +68,8 @@ export function EventList({ list }: { list: EventListState }): ReactNode {
       onEndReachedThreshold={5}
       keyExtractor={getEventKey}
       renderItem={renderRow}
+      CellRendererComponent={FlashListCell}
+      overrideProps={DRAW_OPTIONS}
       maintainVisibleContentPosition={CONTENT_ANCHORING}
       keyboardShouldPersistTaps="handled"
       refreshing={refresh.isRunning}
