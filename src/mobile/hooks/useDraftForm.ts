@@ -16,6 +16,7 @@ import { useStore } from 'zustand';
 import { createDraftWriter } from '../services/records/draftWriter';
 import type { FormSetup } from '../services/records/formSetup';
 import { type AsyncAction, useAsyncAction } from './useAsyncAction';
+import { useDiscardConfirmation } from './useDiscardGuard';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
 import { useWorkspace } from './useWorkspace';
@@ -57,7 +58,11 @@ export function useDraftForm<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const { recorder } = useWorkspace();
   const { clock } = useRuntime().adapters;
-  const { requestConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation({
+    title: discardTitle,
+    message: t('eventForm.discard.message'),
+  });
   const [writer] = useState(() => createDraftWriter(recorder, clock, setup.draftName));
   const draftStatus = useStore(writer.status);
 
@@ -85,14 +90,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   });
 
   async function discardDraft(): Promise<boolean> {
-    const isConfirmed = await requestConfirmation({
-      title: discardTitle,
-      message: t('eventForm.discard.message'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('eventForm.discard.keepEditing'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return false;
+    if (!(await confirmDiscard())) return false;
     // A storage failure must not keep the user on the form.
     await writer.close(() =>
       recorder

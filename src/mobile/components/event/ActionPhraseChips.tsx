@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { appendPhrase } from '../../services/records/actionFormValues';
 import { Chip } from '../Chip';
 
@@ -19,11 +19,16 @@ const PHRASE_KEYS = [
 
 interface ActionPhraseChipsProps {
   text: string;
+  chipStyle?: ViewStyle;
   onChangeText(text: string): void;
 }
 
 /** Common actions, each added to `text` with one tap. The parent lays the chips out. */
-export function ActionPhraseChips({ text, onChangeText }: ActionPhraseChipsProps): ReactNode {
+export function ActionPhraseChips({
+  text,
+  chipStyle,
+  onChangeText,
+}: ActionPhraseChipsProps): ReactNode {
   const { t } = useTranslation();
   return PHRASE_KEYS.map(key => {
     const phrase = t(`eventDetail.action.phrase.${key}`);
@@ -32,10 +37,8 @@ export function ActionPhraseChips({ text, onChangeText }: ActionPhraseChipsProps
         key={key}
         label={phrase}
         onPress={() => onChangeText(appendPhrase(text, phrase))}
-        style={styles.chip}
+        style={chipStyle}
       />
     );
   });
 }
-
-const styles = StyleSheet.create({ chip: { maxWidth: '100%' } });

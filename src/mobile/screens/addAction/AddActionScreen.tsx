@@ -107,9 +107,7 @@ function ActionForm({ eventId, setup, onRestart }: ActionFormProps): ReactNode {
         label={t('eventDetail.action.text')}
         placeholder={t('eventDetail.action.placeholder')}
         characterLimit={MAX_ACTION_TEXT_LENGTH}
-        error={
-          isTooLong ? t('eventForm.error.tooLong', { max: MAX_ACTION_TEXT_LENGTH }) : undefined
-        }
+        error={isTooLong ? t('common.error.tooLong', { limit: MAX_ACTION_TEXT_LENGTH }) : undefined}
         value={values.text}
         onChangeText={setText}
       />
@@ -120,7 +118,7 @@ function ActionForm({ eventId, setup, onRestart }: ActionFormProps): ReactNode {
       />
       <FormField label={t('eventDetail.action.phrases')}>
         <View style={styles.phrases}>
-          <ActionPhraseChips text={values.text} onChangeText={setText} />
+          <ActionPhraseChips chipStyle={styles.phrase} text={values.text} onChangeText={setText} />
         </View>
       </FormField>
     </Screen>
@@ -146,4 +144,5 @@ export function AddActionScreen({ route }: StackScreenProps<'AddAction'>): React
 
 const styles = StyleSheet.create({
   phrases: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  phrase: { flexGrow: 1, flexShrink: 1, minWidth: '45%', paddingHorizontal: SPACING.md },
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { CardSegment, SectionTitle } from '../../components/Card';
 import { LoadingState } from '../../components/EmptyState';
@@ -17,7 +16,10 @@ import { SPACING } from '../../theme/theme';
 import { EventFacts } from './EventFacts';
 import { HistoryRow } from './HistoryRow';
 
-/** The event's facts above its history, in one virtualised list. */
+/**
+ * The event's facts above its history, in one virtualised list. Entries are inserted at the top,
+ * where a recycling list would give screen readers a different order from the visible one.
+ */
 export function EventTimeline({ event }: { event: LocalEvent }): ReactNode {
   const navigation = useNavigation();
   const { database } = useWorkspace();
@@ -58,16 +60,16 @@ export function EventTimeline({ event }: { event: LocalEvent }): ReactNode {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={entries}
       keyExtractor={entry => entry.id}
-      getItemType={entry => entry.kind}
       renderItem={({ item, index }) => (
         <HistoryRow entry={item} isLast={index === entries.length - 1} />
       )}
       ListHeaderComponent={header}
-      // Otherwise a new entry at the top of the history scrolls the facts out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
+      // Clipping makes text unselectable on Android.
+      removeClippedSubviews={false}
       contentContainerStyle={styles.content}
     />
   );

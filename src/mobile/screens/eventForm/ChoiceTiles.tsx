@@ -81,7 +81,7 @@ export function TypeTiles({ value, onChange }: ChoiceProps<EventType>): ReactNod
             isChecked={type === value}
             checkedColors={colors.primary}
             onPress={() => onChange(type)}
-            style={styles.typeTile}
+            style={[styles.typeTile, type === 'other' && styles.narrowTile]}
           />
         ))}
       </View>
@@ -132,11 +132,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // A tile is at least as wide as its label, so that no language or text size breaks a word.
   typeTile: {
     flexGrow: 1,
-    minWidth: '23%',
+    minWidth: '21%',
     maxWidth: '100%',
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  narrowTile: { minWidth: SIZE.touchTarget },
   severityGroup: { flexDirection: 'row', gap: SPACING.sm },
   severityTile: { flex: 1 },
   // The fill alone has too little contrast with the page at the lightest and darkest levels.

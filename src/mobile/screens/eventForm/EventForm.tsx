@@ -32,7 +32,7 @@ export function EventForm({ title, setup, onRestart }: EventFormProps): ReactNod
   const { recordId, initialValues, draftValues, originalEvent } = setup;
   const [isTyping, setIsTyping] = useState(false);
   const isDeleted = useIsEventMissing(originalEvent?.id);
-  const placement = usePlacement(Boolean(draftValues?.location ?? initialValues.location));
+  const placement = usePlacement(setup);
   const isCrosshairOpen = placement.phase === 'crosshair';
   const form = useDraftForm({
     setup,

@@ -113,14 +113,15 @@ export function NewLocationCard({
     else if (phase === 'timed_out' && !fix && !isTyping) openCrosshair();
   });
 
+  const distanceM = location && fix ? getDistanceM(location, fix) : 0;
   const fixOffer = fix && !isWaiting && shouldOfferFix(fix, location) && (
     <LocationRow
       icon={LocateFixed}
       text={
-        location
+        distanceM > fix.accuracyM
           ? t('eventForm.location.fixNearPin', {
               accuracy,
-              distance: formatDistance(getDistanceM(location, fix)),
+              distance: formatDistance(distanceM),
             })
           : t('eventForm.location.fixFound', { accuracy })
       }

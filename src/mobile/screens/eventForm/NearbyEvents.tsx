@@ -3,7 +3,7 @@ import { type Coordinates, type EventRecord, getDistanceM } from '@reliefmark/do
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
@@ -18,7 +18,8 @@ import { findNearbyEvents, NEARBY_RADIUS_M } from '../../services/records/nearby
 import { createThemedStyles, SIZE, SPACING, useTheme } from '../../theme/theme';
 
 const MAX_ROW_COUNT = 3;
-const MAX_AVATAR_TEXT_SCALE = 1.3;
+/** At a text scale of 1. In a narrower window the avatar gives its width to the text. */
+const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 /** Scans all events once for each position; a later commit costs only its own events. */
 function useNearbyEvents({ lat, lng }: Coordinates): EventRecord[] {
@@ -43,6 +44,7 @@ function NearbyEventRow({ event, center }: { event: EventRecord; center: Coordin
   const styles = useStyles();
   const { t } = useTranslation();
   const { textScale } = useTheme();
+  const { width } = useWindowDimensions();
   const navigation = useNavigation<StackScreenProps<'EventForm'>['navigation']>();
   const { formatDistance, formatEventType, formatTimeAgo } = useFormatter();
   const eventId = event.id;
@@ -52,7 +54,7 @@ function NearbyEventRow({ event, center }: { event: EventRecord; center: Coordin
         style={styles.summary}
         onPress={() => navigation.navigate('EventDetail', { eventId })}
       >
-        {textScale <= MAX_AVATAR_TEXT_SCALE && <EventAvatar event={event} />}
+        {width / textScale >= MIN_AVATAR_WINDOW_WIDTH && <EventAvatar event={event} />}
         <View style={styles.text}>
           <AppText variant="secondary" weight="bold" numberOfLines={2}>
             {formatEventType(event)} · {formatDistance(getDistanceM(center, event))}
@@ -126,7 +128,7 @@ const useStyles = createThemedStyles(({ textScale }) => ({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 156 * textScale,
+    flexBasis: 140 * textScale,
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -30,7 +30,7 @@ export function getFieldError(
   if (name === 'homelessCount')
     return t('eventForm.error.homelessCount', { max: MAX_HOMELESS_COUNT });
   return error.type === 'too_big'
-    ? t('eventForm.error.tooLong', { max: TEXT_LIMITS[name] })
+    ? t('common.error.tooLong', { limit: TEXT_LIMITS[name] })
     : t('eventForm.error.typeOther');
 }
 

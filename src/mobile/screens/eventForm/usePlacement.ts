@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/useRuntime';
+import type { EventFormSetup } from '../../services/records/formSetup';
 import { FIX_TIMEOUT_MS, isLocationOff } from '../../services/records/placement';
 
 export interface Placement {
@@ -9,18 +10,19 @@ export interface Placement {
    * crosshair is due unless there is a fix to offer. `settled`: only the user moves the pin.
    */
   phase: 'waiting' | 'timed_out' | 'crosshair' | 'settled';
-  /** True until the user has seen the form behind the crosshair. */
+  /** True when an empty form opened on the crosshair, from which going back leaves the screen. */
   isCrosshairFirst: boolean;
   openCrosshair(): void;
   settlePlacement(): void;
 }
 
-export function usePlacement(hasInitialPin: boolean): Placement {
+export function usePlacement({ initialValues, draftValues }: EventFormSetup): Placement {
+  const hasInitialPin = Boolean(draftValues?.location ?? initialValues.location);
   const { adapters, stores } = useRuntime();
   const isOff = useStore(stores.location, state => isLocationOff(state.permission));
   const [state, setState] = useState<Pick<Placement, 'phase' | 'isCrosshairFirst'>>({
     phase: hasInitialPin ? 'settled' : isOff ? 'crosshair' : 'waiting',
-    isCrosshairFirst: !hasInitialPin && isOff,
+    isCrosshairFirst: !hasInitialPin && !draftValues && isOff,
   });
   const { phase } = state;
 
