@@ -1,7 +1,6 @@
 import { ApiError } from '@reliefmark/domain';
 import compression from 'compression';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 import { handleErrors } from './middleware/error.middleware';
 import { logRequests } from './middleware/requestLog.middleware';
 import { createAuthRouter } from './routes/auth.routes';
@@ -15,15 +14,24 @@ import { createUsersRouter } from './routes/users.routes';
 import { createWellKnownRouter } from './routes/wellKnown.routes';
 import type { Services } from './services';
 
+/** Every header costs time on a slow link, so those that only apply to HTML are not sent. */
+const RESPONSE_HEADERS = {
+  // Phones would otherwise keep authenticated responses in their HTTP cache on disk.
+  'Cache-Control': 'no-store',
+  'X-Content-Type-Options': 'nosniff',
+};
+const MIN_COMPRESSED_BYTES = 512;
+
 export function createApp(services: Services): Express {
   const { config, logger } = services.context;
   const app = express();
   app.set('trust proxy', config.trustProxy);
-  app.set('etag', false);
+  app.disable('etag');
+  app.disable('x-powered-by');
 
-  app.use(logRequests(logger), helmet(), compression(), (_request, response, next) => {
-    // iOS would otherwise keep authenticated responses in its HTTP cache on disk.
-    response.set('Cache-Control', 'no-store');
+  app.use(logRequests(logger), compression({ threshold: MIN_COMPRESSED_BYTES }));
+  app.use((_request, response, next) => {
+    response.set(RESPONSE_HEADERS);
     next();
   });
   app.use(

@@ -1,4 +1,5 @@
 import { describeValidationError, emailSchema } from '@reliefmark/domain';
+import express from 'express';
 import * as z from 'zod';
 
 /** An operator-correctable failure; the entry points print its message without a stack trace. */
@@ -27,6 +28,15 @@ function parseTrustProxy(text: string): string | number | boolean {
   return text === 'true' || text === 'false' ? text === 'true' : text;
 }
 
+function isValidTrustProxy(value: unknown): boolean {
+  try {
+    express().set('trust proxy', value);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^mysql$/, error: 'must be a mysql:// URL', abort: true })
@@ -44,7 +54,11 @@ const environmentSchema = databaseEnvironmentSchema
     DATA_ENCRYPTION_KEY: keySchema,
     PREVIOUS_DATA_ENCRYPTION_KEY: keySchema.optional(),
     PLATFORM_ADMIN_EMAILS: listSchema.pipe(z.array(emailSchema).min(1)),
-    TRUST_PROXY: z.string().default('loopback').transform(parseTrustProxy),
+    TRUST_PROXY: z
+      .string()
+      .default('loopback')
+      .transform(parseTrustProxy)
+      .refine(isValidTrustProxy, 'must be a hop count, or a list of addresses and subnets'),
     IOS_APP_ID: z
       .string()
       .regex(/^\w+\.[\w.-]+$/, 'must be TEAM_ID.BUNDLE_ID')
@@ -80,13 +94,15 @@ const environmentSchema = databaseEnvironmentSchema
 
 export type ServerConfig = z.infer<typeof environmentSchema>;
 
-/** An empty variable counts as unset. The error names variables, never their values. */
+/** Values are trimmed, and an empty one is unset. The error names variables, never values. */
 function parseEnvironment<Output>(
   schema: z.ZodType<Output>,
   environment: NodeJS.ProcessEnv,
 ): Output {
   const result = schema.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+    Object.fromEntries(
+      Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+    ),
   );
   if (result.success) return result.data;
   const problems = Object.entries(describeValidationError(result.error)).map(

@@ -7,8 +7,9 @@ import { createSmtpMailer } from './services/mail.service';
 try {
   const config = loadConfig(process.env);
   const logger = createLogger();
-  const server = await startServer({ config, logger, mailer: createSmtpMailer(config) });
+  // Registered first, so that a signal cannot interrupt a migration: MySQL does not roll DDL back.
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const server = await startServer({ config, logger, mailer: createSmtpMailer(config) });
   logger.info({ host: config.host, port: server.port }, 'listening');
 
   await shutdownSignal;

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { type ServerConfig, StartupError } from './config';
 import { loadGazetteer } from './gazetteer/gazetteer';
+import { prepareGracefulClose } from './gracefulClose';
 import type { Logger } from './logger';
 import { closeDatabase, openDatabase } from './models/database';
 import { createStorage } from './models/storage';
@@ -16,8 +17,6 @@ import { createMailService, type Mailer } from './services/mail.service';
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 /** Long enough for a full batch on a 20 kbit/s link. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
-const SHUTDOWN_TIMEOUT_MS = 25_000;
-const IDLE_CONNECTION_POLL_MS = 50;
 
 export interface ServerDependencies {
   config: ServerConfig;
@@ -31,7 +30,7 @@ export interface ServerDependencies {
 export interface RunningServer {
   port: number;
   services: Services;
-  /** Stops listening, finishes the requests in flight, and closes the database. */
+  /** Stops listening, finishes the requests in flight and the queued mail, and closes the database. */
   stop(): Promise<void>;
 }
 
@@ -43,13 +42,14 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     getTime = Date.now,
     createRequestListener = createApp,
   } = dependencies;
+  const mail = createMailService(mailer, logger);
   const database = await openDatabase(config.databaseUrl);
   try {
     const services = createServices({
       config,
       storage: createStorage(database, await loadDataCipher(database, config)),
       logger,
-      mail: createMailService(mailer, logger),
+      mail,
       gazetteer: await loadGazetteer(database),
       commitEvents: new EventEmitter(),
       getTime,
@@ -60,6 +60,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
       { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
       await createRequestListener(services),
     );
+    const closeServer = prepareGracefulClose(server);
     await once(server.listen(config.port, config.host), 'listening').catch(
       (error: NodeJS.ErrnoException) => {
         throw new StartupError(
@@ -74,12 +75,8 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
       services,
       async stop() {
         live.close();
-        // close() ends only the connections that are idle at that moment.
-        const idlePoll = setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
-        const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-        await once(server.close(), 'close');
-        clearInterval(idlePoll);
-        clearTimeout(timeout);
+        await closeServer();
+        await mail.flushNotifications();
         await closeDatabase(database);
       },
     };

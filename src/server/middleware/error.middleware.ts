@@ -3,6 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import { ZodError } from 'zod';
 import type { Logger } from '../logger';
 import { isTransientDatabaseError } from '../models/database';
+import { createBodySizeError } from './json.middleware';
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
@@ -17,8 +18,7 @@ function toApiError(error: unknown): ApiError {
 
   // body-parser and the router raise errors with an HTTP status.
   const { status = 500, limit } = (error ?? {}) as { status?: number; limit?: number };
-  if (status === 413)
-    return new ApiError('payload_too_large', `request body must be at most ${limit} bytes`);
+  if (status === 413) return createBodySizeError(limit!);
   if (status >= 400 && status < 500) {
     return new ApiError(
       'invalid_request',

@@ -35,10 +35,23 @@ function checkJsonStructure(bytes: Buffer): void {
   }
 }
 
+export function createBodySizeError(maxBytes: number): ApiError {
+  return new ApiError('payload_too_large', `request body must be at most ${maxBytes} bytes`);
+}
+
 /** `maxBytes` applies after decompression. */
 export function parseJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES): RequestHandler {
-  return express.json({
+  const parseBody = express.json({
     limit: maxBytes,
-    verify: (_request, _response, bytes) => checkJsonStructure(bytes),
+    verify(_request, _response, bytes, charset) {
+      // Another charset would hide the structure from the byte scan.
+      if (charset !== 'utf-8') throw new ApiError('invalid_request', 'charset must be utf-8');
+      checkJsonStructure(bytes);
+    },
   });
+  return (request, response, next) => {
+    // The parser answers an oversized request only after receiving all of it.
+    if (Number(request.get('content-length')) > maxBytes) throw createBodySizeError(maxBytes);
+    parseBody(request, response, next);
+  };
 }

@@ -1,28 +1,32 @@
 import { ApiError } from '@reliefmark/domain';
 import type { Request, RequestHandler } from 'express';
-import { ipKeyGenerator, type Options, rateLimit } from 'express-rate-limit';
+import { type AugmentedRequest, ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
 /** The IPv4 address, or the IPv6 subnet, that limits are counted against. */
 export function getClientAddress(request: Request): string {
   return ipKeyGenerator(request.ip ?? '');
 }
 
-/** Counts in the memory of this instance. The library sets `Retry-After`. */
-export function limitRequestRate(
-  options: Pick<Options, 'windowMs'> &
-    Partial<Pick<Options, 'skipFailedRequests'>> & { limit: number },
-): RequestHandler {
+/** Counts each client address's requests in the memory of this instance. */
+export function limitRequestRate({
+  limit,
+  windowMs,
+}: {
+  limit: number;
+  windowMs: number;
+}): RequestHandler {
   return rateLimit({
-    ...options,
+    limit,
+    windowMs,
     legacyHeaders: false,
-    standardHeaders: true,
     keyGenerator: getClientAddress,
-    handler: (_request, _response, next) =>
+    handler(request, _response, next) {
+      const resetTimeMs = (request as AugmentedRequest).rateLimit!.resetTime!.getTime();
       next(
-        new ApiError(
-          'rate_limited',
-          `limit is ${options.limit} requests in ${options.windowMs / 1000} s`,
-        ),
-      ),
+        new ApiError('rate_limited', `limit is ${limit} requests in ${windowMs / 1000} s`, {
+          retryAfterSeconds: Math.max(1, Math.ceil((resetTimeMs - Date.now()) / 1000)),
+        }),
+      );
+    },
   });
 }

@@ -15,12 +15,16 @@ export const bodies = mysqlTable(
     country: binaryText({ length: 2 }).notNull(),
     status: binaryText({ length: 16 }).$type<BodyStatus>().notNull(),
     encryptedProfile: blob().notNull(),
+    contactEmailHash: keyedHash().notNull(),
     /** Set only while the body is pending, so that an identical request is stored once. */
     pendingRequestHash: keyedHash().unique('bodies_pending_request_hash'),
     createdAt: epochMs().notNull(),
     reviewedAt: epochMs(),
   },
-  table => [index('bodies_status').on(table.status, table.createdAt)],
+  table => [
+    index('bodies_status').on(table.status, table.createdAt),
+    index('bodies_contact_email_hash').on(table.contactEmailHash),
+  ],
 );
 
 export const users = mysqlTable(
@@ -57,7 +61,7 @@ export const signInCodes = mysqlTable(
   {
     id: uuid().primaryKey(),
     userId: uuid().notNull(),
-    /** Null once the code is used, superseded or guessed at too often. */
+    /** Null once the code is used or guessed at too often. */
     codeHash: keyedHash(),
     ipHash: keyedHash().notNull(),
     failedAttemptCount: int().notNull(),

@@ -1,8 +1,10 @@
 import { type Body, type BodyStatus, type Language, toTimestamp } from '@reliefmark/domain';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { bodies } from './accounts.tables';
 import type { Storage } from './storage';
 import { logHeads } from './sync.tables';
+
+const CONTACT_HASH_SCOPE = 'contact_email';
 
 export interface StoredBody extends Body {
   justification: string;
@@ -43,6 +45,7 @@ function encodeBody({ cipher }: Storage, body: StoredBody): BodyRow {
     country,
     status,
     encryptedProfile: cipher.encryptJson(`bodies/${id}`, profile),
+    contactEmailHash: cipher.computeHash(CONTACT_HASH_SCOPE, contactEmail),
     pendingRequestHash:
       status === 'pending' ? cipher.computeHash('request', JSON.stringify(request)) : null,
     createdAt: Date.parse(createdAt),
@@ -80,6 +83,18 @@ export async function updateBody(storage: Storage, body: StoredBody): Promise<vo
 export async function findBody(storage: Storage, bodyId: string): Promise<StoredBody | null> {
   const [row] = await storage.executor.select().from(bodies).where(eq(bodies.id, bodyId));
   return row ? decodeBody(storage, row) : null;
+}
+
+/** True when `email` is the contact of a pending or rejected request. */
+export async function isUnapprovedContact(storage: Storage, email: string): Promise<boolean> {
+  const requestCount = await storage.executor.$count(
+    bodies,
+    and(
+      eq(bodies.contactEmailHash, storage.cipher.computeHash(CONTACT_HASH_SCOPE, email)),
+      inArray(bodies.status, ['pending', 'rejected']),
+    ),
+  );
+  return requestCount > 0;
 }
 
 /** Newest first. */

@@ -1,6 +1,6 @@
 import { getChangeEventId, type LoggedChange } from '@reliefmark/domain';
-import { and, asc, eq, gt, inArray } from 'drizzle-orm';
-import { splitRowBatches } from './rowBatches';
+import { and, asc, desc, eq, gt, lte } from 'drizzle-orm';
+import { insertRows, matchAnyValue } from './bulkStatements';
 import type { Storage } from './storage';
 import { changes } from './sync.tables';
 
@@ -14,7 +14,7 @@ export interface LogEntry extends LogPosition {
   change: LoggedChange;
 }
 
-export interface SerializedChange {
+interface SerializedChange {
   serverUpdatedAt: number;
   /** A `LoggedChange` as UTF-8 JSON. */
   json: Buffer;
@@ -34,17 +34,16 @@ export async function appendChanges(
   bodyId: string,
   entries: LogEntry[],
 ): Promise<void> {
-  const rows = entries.map(({ change, ...position }) => ({
+  const rows = entries.map(({ change, sequence, serverUpdatedAt, checkpoint }) => ({
     bodyId,
-    ...position,
+    sequence,
+    serverUpdatedAt,
+    checkpoint,
     id: change.id,
     eventId: getChangeEventId(change),
-    encryptedContent: storage.cipher.encryptJson(
-      getRowIdentity(bodyId, position.serverUpdatedAt),
-      change,
-    ),
+    encryptedContent: storage.cipher.encryptJson(getRowIdentity(bodyId, serverUpdatedAt), change),
   }));
-  for (const batch of splitRowBatches(rows)) await storage.executor.insert(changes).values(batch);
+  await insertRows(storage.executor, changes, rows);
 }
 
 export async function findStoredChangeIds(
@@ -55,7 +54,7 @@ export async function findStoredChangeIds(
   const rows = await storage.executor
     .select({ id: changes.id })
     .from(changes, { forceIndex: 'changes_id' })
-    .where(and(inArray(changes.id, changeIds), eq(changes.bodyId, bodyId)));
+    .where(and(matchAnyValue(changes.id, changeIds), eq(changes.bodyId, bodyId)));
   return new Set(rows.map(row => row.id));
 }
 
@@ -67,7 +66,7 @@ export async function listEventChanges(
   const rows = await storage.executor
     .select(CONTENT_COLUMNS)
     .from(changes, { forceIndex: 'changes_event' })
-    .where(and(inArray(changes.eventId, eventIds), eq(changes.bodyId, bodyId)));
+    .where(and(matchAnyValue(changes.eventId, eventIds), eq(changes.bodyId, bodyId)));
   return rows.map(row =>
     storage.cipher.decryptJson(getRowIdentity(bodyId, row.serverUpdatedAt), row.encryptedContent),
   );
@@ -91,14 +90,18 @@ export async function listChangesAfter(
   }));
 }
 
+/** The position of the last change whose `serverUpdatedAt` is at most `timeMs`. */
 export async function findLogPosition(
   storage: Storage,
   bodyId: string,
-  serverUpdatedAt: number,
+  timeMs: number,
 ): Promise<LogPosition | undefined> {
+  const { sequence, serverUpdatedAt, checkpoint } = changes;
   const [row] = await storage.executor
-    .select({ sequence: changes.sequence, checkpoint: changes.checkpoint })
-    .from(changes)
-    .where(and(eq(changes.bodyId, bodyId), eq(changes.serverUpdatedAt, serverUpdatedAt)));
-  return row && { ...row, serverUpdatedAt };
+    .select({ sequence, serverUpdatedAt, checkpoint })
+    .from(changes, { forceIndex: 'PRIMARY' })
+    .where(and(eq(changes.bodyId, bodyId), lte(serverUpdatedAt, timeMs)))
+    .orderBy(desc(serverUpdatedAt))
+    .limit(1);
+  return row;
 }

@@ -13,6 +13,8 @@ export type Database = MySql2Database & { $client: Pool };
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const MIGRATION_LOCK_TIMEOUT_SECONDS = 600;
 const POOL_SIZE = 16;
+/** TCP probes detect a database host that vanished; the system default starts them after 2 hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 const TRANSIENT_ERROR_CODES = new Set([
   'ER_CON_COUNT_ERROR',
@@ -39,9 +41,11 @@ export function isTransientDatabaseError(error: unknown): boolean {
   return fatal === true || /^(08|70)/.test(sqlState) || TRANSIENT_ERROR_CODES.has(code);
 }
 
-/** True for SQLSTATE classes 22, 23 and 45: the values of a row caused the failure. */
+/** True when the values of a row caused the failure. */
 export function isRowDataError(error: unknown): boolean {
-  return /^(22|23|45)/.test(getDriverError(error).sqlState ?? '');
+  const { code, sqlState = '' } = getDriverError(error);
+  // MySQL reports a CHECK violation with the generic SQLSTATE HY000.
+  return /^(22|23|45)/.test(sqlState) || code === 'ER_CHECK_CONSTRAINT_VIOLATED';
 }
 
 export function isDuplicateKeyError(error: unknown): boolean {
@@ -100,6 +104,7 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
   const pool = createPool({
     uri: databaseUrl,
     connectionLimit: POOL_SIZE,
+    keepAliveInitialDelay: KEEP_ALIVE_DELAY_MS,
     charset: 'utf8mb4_bin',
     timezone: 'Z',
   });

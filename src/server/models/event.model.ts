@@ -1,6 +1,6 @@
 import type { ActionEntry, EventRecord } from '@reliefmark/domain';
-import { and, asc, eq, gt, sql } from 'drizzle-orm';
-import { splitRowBatches } from './rowBatches';
+import { and, asc, eq, gt } from 'drizzle-orm';
+import { insertRows } from './bulkStatements';
 import type { Storage } from './storage';
 import { actionEntries, events } from './sync.tables';
 
@@ -25,17 +25,7 @@ export async function upsertEvents(
     deleted: event.deleted,
     encryptedContent: storage.cipher.encryptJson(`events/${bodyId}/${event.id}`, event),
   }));
-  for (const batch of splitRowBatches(rows)) {
-    await storage.executor
-      .insert(events)
-      .values(batch)
-      .onDuplicateKeyUpdate({
-        set: {
-          deleted: sql`values(${events.deleted})`,
-          encryptedContent: sql`values(${events.encryptedContent})`,
-        },
-      });
-  }
+  await insertRows(storage.executor, events, rows, [events.deleted, events.encryptedContent]);
 }
 
 export async function insertActionEntries(
@@ -52,8 +42,7 @@ export async function insertActionEntries(
       action,
     ),
   }));
-  for (const batch of splitRowBatches(rows))
-    await storage.executor.insert(actionEntries).values(batch);
+  await insertRows(storage.executor, actionEntries, rows);
 }
 
 export async function findEvent(

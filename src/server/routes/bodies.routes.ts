@@ -4,7 +4,7 @@ import {
   bodyUpdateSchema,
   rejectionSchema,
 } from '@reliefmark/domain';
-import { Router } from 'express';
+import { type RequestHandler, Router } from 'express';
 import * as z from 'zod';
 import { parseJsonBody } from '../middleware/json.middleware';
 import { limitRequestRate } from '../middleware/rateLimit.middleware';
@@ -14,23 +14,27 @@ import { getIdParameter, getQueryParameters, getRequestLanguage, sendData } from
 
 const listQuerySchema = z.object({ status: z.enum(BODY_STATUSES).optional() });
 
+/** Precedes the rate limit, so that an invalid submission does not count against it. */
+const validateSubmission: RequestHandler = (request, _response, next) => {
+  request.body = accreditationRequestSchema.parse(request.body);
+  next();
+};
+
 export function createBodiesRouter({ accreditation, sessions }: Services): Router {
   const router = Router();
   const requirePlatformAdmin = requireRole(sessions, ['platform_admin']);
-  const limitSubmissionRate = limitRequestRate({
-    limit: 20,
-    windowMs: 3_600_000,
-    skipFailedRequests: true,
-  });
+  const limitSubmissionRate = limitRequestRate({ limit: 20, windowMs: 3_600_000 });
 
-  router.post('/bodies', limitSubmissionRate, parseJsonBody(), async (request, response) => {
-    const accreditationRequest = accreditationRequestSchema.parse(request.body);
-    const body = await accreditation.submitRequest(
-      accreditationRequest,
-      getRequestLanguage(request),
-    );
-    sendData(response, { body }, 201);
-  });
+  router.post(
+    '/bodies',
+    parseJsonBody(),
+    validateSubmission,
+    limitSubmissionRate,
+    async (request, response) => {
+      const body = await accreditation.submitRequest(request.body, getRequestLanguage(request));
+      sendData(response, { body }, 201);
+    },
+  );
 
   router.patch(
     '/bodies/me',

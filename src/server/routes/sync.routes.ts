@@ -1,3 +1,5 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 import {
   ApiError,
   MAX_PULL_LIMIT,
@@ -11,7 +13,6 @@ import * as z from 'zod';
 import { parseJsonBody } from '../middleware/json.middleware';
 import { getMemberSession, requireRole } from '../middleware/session.middleware';
 import type { Services } from '../services';
-import type { SerializedPull } from '../services/pull.service';
 import { getQueryParameters, sendData } from './http';
 
 const checkpointSchema = z.string().max(64);
@@ -28,16 +29,7 @@ const pullQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(MAX_PULL_LIMIT).default(MAX_PULL_LIMIT),
 });
 
-const COMMA = Buffer.from(',');
-
-/** Builds the envelope around the stored JSON of each change, which is not parsed again. */
-function serializePullEnvelope({ changes, ...page }: SerializedPull): Buffer {
-  return Buffer.concat([
-    Buffer.from('{"success":true,"data":{"changes":['),
-    ...changes.flatMap(change => [COMMA, change]).slice(1),
-    Buffer.from(`],${JSON.stringify(page).slice(1)}}`),
-  ]);
-}
+const gunzipAsync = promisify(gunzip);
 
 export function createSyncRouter({ pull, push, sessions }: Services): Router {
   const router = Router();
@@ -61,8 +53,11 @@ export function createSyncRouter({ pull, push, sessions }: Services): Router {
 
   router.get('/sync/pull', requireMember, async (request, response) => {
     const query = pullQuerySchema.parse(getQueryParameters(request));
-    const page = await pull.pullChanges(getMemberSession(request).body.id, query);
-    response.type('json').send(serializePullEnvelope(page));
+    const { bytes, isGzipped } = await pull.pullChanges(getMemberSession(request).body.id, query);
+    response.type('json');
+    if (!isGzipped) response.send(bytes);
+    else if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(bytes);
+    else response.send(await gunzipAsync(bytes));
   });
 
   return router;

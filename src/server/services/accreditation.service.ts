@@ -17,10 +17,11 @@ import {
   toBody,
   updateBody,
 } from '../models/body.model';
+import { findUserByEmail } from '../models/user.model';
 import { changeMembership, type ServiceContext } from './context';
 import { createBodyReviewer } from './reviewWarnings';
 import type { MemberSession } from './session.service';
-import { insertMember } from './team.service';
+import { administerBody, insertMember } from './team.service';
 
 const DECISIONS = {
   approve: { from: ['pending', 'suspended'], to: 'approved', template: 'bodyApproved' },
@@ -28,8 +29,8 @@ const DECISIONS = {
   suspend: { from: ['approved'], to: 'suspended', template: 'bodySuspended' },
 } as const;
 
-export type ReviewDecision = keyof typeof DECISIONS;
-export type SubmittedBody = AccreditationRequest & Pick<Body, 'id' | 'status'>;
+type ReviewDecision = keyof typeof DECISIONS;
+type SubmittedBody = AccreditationRequest & Pick<Body, 'id' | 'status'>;
 
 export interface AccreditationService {
   submitRequest(request: AccreditationRequest, language: Language): Promise<SubmittedBody>;
@@ -53,14 +54,18 @@ export function createAccreditationService(context: ServiceContext): Accreditati
         createdAt: toTimestamp(getTime()),
         reviewedAt: null,
       };
+      const platformAdmins = await Promise.all(
+        config.platformAdminEmails.map(async email => ({
+          email,
+          language: (await findUserByEmail(storage, email, true))?.language ?? 'en',
+        })),
+      );
       const id = await storage.runTransaction(transaction => insertPendingBody(transaction, body));
       if (id === body.id) {
         const values = { bodyName: body.name };
-        await Promise.all(
-          config.platformAdminEmails.map(to =>
-            mail.sendNotification({ to, language: 'en', template: 'requestReceived', values }),
-          ),
-        );
+        for (const { email, language } of platformAdmins) {
+          mail.queueNotification({ to: email, language, template: 'requestReceived', values });
+        }
       }
       return { id, ...request, status: 'pending' };
     },
@@ -104,7 +109,7 @@ export function createAccreditationService(context: ServiceContext): Accreditati
           return { body: reviewed, previousStatus: previous.status };
         },
       );
-      await mail.sendNotification({
+      mail.queueNotification({
         to: body.contactEmail,
         language: body.contactLanguage,
         template: previousStatus === 'suspended' ? 'bodyReinstated' : template,
@@ -114,7 +119,7 @@ export function createAccreditationService(context: ServiceContext): Accreditati
     },
 
     updateRegionBounds: (session, regionBounds) =>
-      changeMembership(context, session.body.id, async transaction => {
+      administerBody(context, session, async transaction => {
         const body = { ...(await findBody(transaction, session.body.id))!, regionBounds };
         await updateBody(transaction, body);
         return toBody(body);

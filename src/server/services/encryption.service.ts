@@ -27,6 +27,15 @@ export interface DataCipher {
 
 type MasterKeys = Pick<ServerConfig, 'masterKey' | 'previousMasterKey'>;
 
+/** The ciphertext is damaged, or was made for another row or with another key. */
+export class DecryptionError extends Error {
+  override readonly name = 'DecryptionError';
+
+  constructor(readonly rowIdentity: string) {
+    super(`the ciphertext of ${rowIdentity} failed authentication`);
+  }
+}
+
 /** Layout: IV, ciphertext, authentication tag. */
 function encryptBuffer(
   key: KeyObject | Buffer,
@@ -39,14 +48,18 @@ function encryptBuffer(
 }
 
 function decryptBuffer(key: KeyObject | Buffer, rowIdentity: string, ciphertext: Buffer): Buffer {
-  const decipher = createDecipheriv(ALGORITHM, key, ciphertext.subarray(0, IV_LENGTH), {
-    authTagLength: TAG_LENGTH,
-  });
-  decipher.setAAD(Buffer.from(rowIdentity)).setAuthTag(ciphertext.subarray(-TAG_LENGTH));
-  const plaintext = decipher.update(ciphertext.subarray(IV_LENGTH, -TAG_LENGTH));
-  // GCM emits no final block; the call verifies the tag.
-  decipher.final();
-  return plaintext;
+  try {
+    const decipher = createDecipheriv(ALGORITHM, key, ciphertext.subarray(0, IV_LENGTH), {
+      authTagLength: TAG_LENGTH,
+    });
+    decipher.setAAD(Buffer.from(rowIdentity)).setAuthTag(ciphertext.subarray(-TAG_LENGTH));
+    const plaintext = decipher.update(ciphertext.subarray(IV_LENGTH, -TAG_LENGTH));
+    // GCM emits no final block; the call verifies the tag.
+    decipher.final();
+    return plaintext;
+  } catch {
+    throw new DecryptionError(rowIdentity);
+  }
 }
 
 function unwrapKey(masterKey: Buffer, rowIdentity: string, wrappedKey: Buffer): Buffer | null {

@@ -21,7 +21,7 @@ interface Subscription {
   head: LogHead;
 }
 
-export interface LiveService {
+interface LiveService {
   close(): void;
 }
 
@@ -57,16 +57,31 @@ export function startLiveService(
   let nextSessionCheckMs = 0;
   let isPolling = false;
 
-  function announceHeads(heads: LogHead[], syncedSessionId: string | null): void {
+  /** Compares for inequality, because a restore moves the head backwards. */
+  function announceHead(socket: WebSocket, subscription: Subscription, head: LogHead): void {
+    const isMembershipChanged = head.membershipVersion !== subscription.head.membershipVersion;
+    if (!isMembershipChanged && head.checkpoint === subscription.head.checkpoint) return;
+    if (isMembershipChanged) nextSessionCheckMs = 0;
+    subscription.head = head;
+    sendMessage(socket, 'sync_required');
+  }
+
+  function announceLocalCommit(head: LogHead, syncedSessionId: string | null): void {
+    for (const [socket, subscription] of subscriptions) {
+      if (subscription.sessionId === syncedSessionId) subscription.head = head;
+      else if (subscription.head.bodyId === head.bodyId) announceHead(socket, subscription, head);
+    }
+  }
+
+  async function announceStoredHeads(): Promise<void> {
+    const knownHeads = new Set([...subscriptions.values()].map(({ head }) => head));
+    const bodyIds = new Set([...knownHeads].map(head => head.bodyId));
+    const heads = await findLogHeads(storage, [...bodyIds]);
     const headByBodyId = new Map(heads.map(head => [head.bodyId, head]));
     for (const [socket, subscription] of subscriptions) {
-      const known = subscription.head;
-      const head = headByBodyId.get(known.bodyId) ?? known;
-      if (head.sequence <= known.sequence && head.membershipVersion <= known.membershipVersion)
-        continue;
-      if (head.membershipVersion > known.membershipVersion) nextSessionCheckMs = 0;
-      subscription.head = head;
-      if (subscription.sessionId !== syncedSessionId) sendMessage(socket, 'sync_required');
+      const head = headByBodyId.get(subscription.head.bodyId);
+      // A head that was set during the query can be newer than the query's result.
+      if (head && knownHeads.has(subscription.head)) announceHead(socket, subscription, head);
     }
   }
 
@@ -87,8 +102,7 @@ export function startLiveService(
     if (isPolling || subscriptions.size === 0) return;
     isPolling = true;
     try {
-      const bodyIds = new Set([...subscriptions.values()].map(({ head }) => head.bodyId));
-      announceHeads(await findLogHeads(storage, [...bodyIds]), null);
+      await announceStoredHeads();
       if (performance.now() >= nextSessionCheckMs) await closeEndedSessions();
     } catch (error) {
       logger.debug({ error }, 'live poll failed');
@@ -144,7 +158,7 @@ export function startLiveService(
   server.on('upgrade', (request, socket, head) =>
     socketServer.handleUpgrade(request, socket, head, acceptSocket),
   );
-  commitEvents.on('logAppended', (head, syncedSessionId) => announceHeads([head], syncedSessionId));
+  commitEvents.on('logAppended', announceLocalCommit);
   commitEvents.on('accessChanged', () => {
     nextSessionCheckMs = 0;
     void pollDatabase();

@@ -6,8 +6,9 @@ import {
   type SyncCursor,
   toTimestamp,
 } from '@reliefmark/domain';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import { findLogPosition, listChangesAfter } from '../models/change.model';
+import { findLogPosition, listChangesAfter, type LogPosition } from '../models/change.model';
 import {
   type BodyEvent,
   findEvent,
@@ -16,22 +17,43 @@ import {
 } from '../models/event.model';
 import { findLogHeads, type LogHead } from '../models/logHead.model';
 import type { ServiceContext } from './context';
+import { completeGzip, compressPrefix, type GzipPrefix } from './gzipPrefix';
 
-/** Pages above this size share a bounded queue, so that they cannot starve pushes and small pulls. */
-const LARGE_PAGE_ROW_COUNT = 100;
+/** Pages above this size are cached, and share a bounded queue so that they cannot starve pushes. */
+const LARGE_PAGE_ROW_COUNT = 50;
 const LARGE_PAGE_CONCURRENCY = 2;
+const MAX_PAGE_CACHE_BYTES = 32 * 1024 * 1024;
 
-export interface PullQuery {
+const ENVELOPE_START = Buffer.from('{"success":true,"data":{"changes":[');
+const COMMA = Buffer.from(',');
+const LOG_START = { sequence: 0, serverUpdatedAt: 0, checkpoint: null };
+
+interface PullQuery {
   since?: string;
   checkpoint?: string;
   limit: number;
 }
 
-/** A `PullResponse` whose changes are still the JSON that was stored. */
-export type SerializedPull = Omit<PullResponse, 'changes'> & { changes: Buffer[] };
+/** The JSON envelope of a `PullResponse`. */
+interface PullEnvelope {
+  bytes: Buffer;
+  isGzipped: boolean;
+}
+
+interface PageRange {
+  bodyId: string;
+  sinceMs: number;
+  rowCount: number;
+}
+
+interface LogPage<Prefix> {
+  /** The envelope up to its last change, which is the same for every member and at any time. */
+  prefix: Prefix;
+  end: LogPosition;
+}
 
 export interface PullService {
-  pullChanges(bodyId: string, query: PullQuery): Promise<SerializedPull>;
+  pullChanges(bodyId: string, query: PullQuery): Promise<PullEnvelope>;
   listEvents(
     bodyId: string,
     afterId: string,
@@ -49,45 +71,74 @@ export function toCursor({
 
 export function createPullService({ storage, getTime }: ServiceContext): PullService {
   const largePageQueue = pLimit(LARGE_PAGE_CONCURRENCY);
+  // A backlog or a first download makes all of a body's phones request the same pages at once.
+  const pageCache = new LRUCache<string, LogPage<GzipPrefix>, PageRange>({
+    maxSize: MAX_PAGE_CACHE_BYTES,
+    sizeCalculation: page => page.prefix.bytes.length,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stalePage, { context: range }) =>
+      largePageQueue(async () => {
+        const { prefix, end } = await readPage(range);
+        return { prefix: await compressPrefix(prefix), end };
+      }),
+  });
+
+  /** Joins the stored JSON of the changes without parsing it. */
+  async function readPage({ bodyId, sinceMs, rowCount }: PageRange): Promise<LogPage<Buffer>> {
+    const rows = await listChangesAfter(storage, bodyId, sinceMs, rowCount);
+    return {
+      prefix: Buffer.concat([ENVELOPE_START, ...rows.flatMap(row => [COMMA, row.json]).slice(1)]),
+      end: (await findLogPosition(storage, bodyId, rows.at(-1)!.serverUpdatedAt))!,
+    };
+  }
+
+  async function readCachedPage(range: PageRange): Promise<LogPage<GzipPrefix>> {
+    const key = JSON.stringify(range);
+    const page = await pageCache.forceFetch(key, { context: range });
+    // Only a restore rewrites the log, and then the page's last checkpoint no longer exists.
+    const end = await findLogPosition(storage, range.bodyId, page.end.serverUpdatedAt);
+    if (end?.checkpoint === page.end.checkpoint) return page;
+    return pageCache.forceFetch(key, { context: range, forceRefresh: true });
+  }
+
+  async function findStartPosition(
+    head: LogHead,
+    { since, checkpoint }: PullQuery,
+  ): Promise<Pick<LogHead, keyof LogPosition>> {
+    const sinceMs = since ? Date.parse(since) : -1;
+    const start =
+      sinceMs >= head.serverUpdatedAt
+        ? head
+        : ((await findLogPosition(storage, head.bodyId, sinceMs)) ?? LOG_START);
+    const isKnown = start.serverUpdatedAt === sinceMs && start.checkpoint === checkpoint;
+    if (checkpoint !== undefined && !isKnown) {
+      throw new ApiError('checkpoint_unknown', `no change has since ${since} and that checkpoint`);
+    }
+    return start;
+  }
 
   return {
-    async pullChanges(bodyId, { since, checkpoint, limit }) {
-      const sinceMs = since ? Date.parse(since) : -1;
+    async pullChanges(bodyId, query) {
       const head = (await findLogHeads(storage, [bodyId]))[0]!;
-      const findPosition = async (
-        stampMs: number,
-      ): Promise<Omit<LogHead, 'bodyId' | 'membershipVersion'> | undefined> =>
-        stampMs === head.serverUpdatedAt ? head : findLogPosition(storage, bodyId, stampMs);
+      const start = await findStartPosition(head, query);
+      const rowCount = Math.min(query.limit, head.sequence - start.sequence);
+      const range = { bodyId, sinceMs: start.serverUpdatedAt, rowCount };
+      const { prefix, end } =
+        rowCount === 0
+          ? { prefix: ENVELOPE_START, end: start }
+          : await (rowCount > LARGE_PAGE_ROW_COUNT ? readCachedPage(range) : readPage(range));
 
-      const start = since ? await findPosition(sinceMs) : undefined;
-      if (checkpoint !== undefined && start?.checkpoint !== checkpoint) {
-        throw new ApiError(
-          'checkpoint_unknown',
-          `no change has since ${since} and that checkpoint`,
-        );
-      }
-
-      const readPage = (): ReturnType<typeof listChangesAfter> =>
-        listChangesAfter(storage, bodyId, sinceMs, limit);
-      const expectedRowCount = Math.min(limit, head.sequence - (start?.sequence ?? 0));
-      const rows =
-        expectedRowCount === 0
-          ? []
-          : await (expectedRowCount > LARGE_PAGE_ROW_COUNT ? largePageQueue(readPage) : readPage());
-
-      const lastRow = rows.at(-1);
-      const end = (lastRow ? await findPosition(lastRow.serverUpdatedAt) : start) ?? head;
-      // A full page may have been read after further commits, which `head` does not count.
-      const latestHead = rows.length === limit ? (await findLogHeads(storage, [bodyId]))[0]! : head;
-      const remainingCount = Math.max(0, latestHead.sequence - end.sequence);
-      return {
-        changes: rows.map(row => row.json),
+      const progress: Omit<PullResponse, 'changes'> = {
         cursor: toCursor(end),
-        hasMore: remainingCount > 0,
-        remainingCount,
-        membershipVersion: latestHead.membershipVersion,
+        hasMore: end.sequence < head.sequence,
+        remainingCount: head.sequence - end.sequence,
+        membershipVersion: head.membershipVersion,
         serverTime: toTimestamp(getTime()),
       };
+      const suffix = Buffer.from(`],${JSON.stringify(progress).slice(1)}}`);
+      return Buffer.isBuffer(prefix)
+        ? { bytes: Buffer.concat([prefix, suffix]), isGzipped: false }
+        : { bytes: completeGzip(prefix, suffix), isGzipped: true };
     },
 
     async listEvents(bodyId, afterId, limit) {

@@ -25,6 +25,7 @@ import { insertActionEntries, upsertEvents } from '../models/event.model';
 import { lockLogHead, type LogHead, updateLogHead } from '../models/logHead.model';
 import type { Storage } from '../models/storage';
 import type { ServiceContext } from './context';
+import { DecryptionError } from './encryption.service';
 import { toCursor } from './pull.service';
 import type { MemberSession } from './session.service';
 
@@ -158,7 +159,7 @@ export function createPushService({
         receipt: { stamps, cursor: toCursor(head), membershipVersion: head.membershipVersion },
       };
     } catch (error) {
-      if (!isRowDataError(error)) throw error;
+      if (!isRowDataError(error) && !(error instanceof DecryptionError)) throw error;
       if (items.length <= 1) {
         logger.error({ error }, 'the database refused a change');
         return {
@@ -169,7 +170,7 @@ export function createPushService({
           })),
         };
       }
-      // Bisection isolates the item whose row the database refuses.
+      // Bisection isolates the item whose row is refused, or whose event has a damaged row.
       const middle = Math.ceil(items.length / 2);
       const first = await commitBatch(session, items.slice(0, middle));
       const second = await commitBatch(session, items.slice(middle));
@@ -181,8 +182,11 @@ export function createPushService({
     async pushChanges(session, items, cursor) {
       const queue = queueByBodyId.get(session.body.id) ?? pLimit(1);
       queueByBodyId.set(session.body.id, queue);
-      const parsedItems = items.map(item => parsePushItem(item, getTime()));
-      const outcome = await queue(() => commitBatch(session, parsedItems, cursor));
+      // Validation copies each item, so it is deferred: a queued push then holds only one copy.
+      const outcome = await queue(() => {
+        const parsedItems = items.map(item => parsePushItem(item, getTime()));
+        return commitBatch(session, parsedItems, cursor);
+      });
       return { ...outcome, serverTime: toTimestamp(getTime()) };
     },
   };

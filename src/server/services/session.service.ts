@@ -1,7 +1,7 @@
 import { createSecretKey, randomUUID } from 'node:crypto';
 import { ApiError, type Body, type Session, toTimestamp, type User } from '@reliefmark/domain';
 import { jwtVerify, SignJWT } from 'jose';
-import { findBody, toBody } from '../models/body.model';
+import { findBody, isUnapprovedContact, toBody } from '../models/body.model';
 import {
   findSessions,
   insertSession,
@@ -82,8 +82,11 @@ export function createSessionService(context: ServiceContext): SessionService {
         email,
         config.platformAdminEmails.includes(email),
       );
-      if (!user)
-        throw new ApiError('user_not_found', 'email is not registered by an accredited body');
+      if (!user) {
+        throw (await isUnapprovedContact(storage, email))
+          ? new ApiError('body_not_approved', 'email is the contact of an unapproved request')
+          : new ApiError('user_not_found', 'email is not registered by an accredited body');
+      }
       const body = user.bodyId ? await findBody(storage, user.bodyId) : null;
       const account = { user, body: body && toBody(body) };
       const error = getAccountError(account);

@@ -58,16 +58,15 @@ export function createSignInCodeService({
 
       await storage.runTransaction(async transaction => {
         await lockUser(transaction, user.id);
-        const issuedAt = getTime();
         const codes = await listSignInCodes(transaction, user.id);
+        // Only the newest code is valid, so the order must not depend on an instance's clock.
+        const issuedAt = Math.max(getTime(), (codes[0]?.issuedAt ?? 0) + 1);
         const delayMs = getIssueDelayMs(codes, ipHash, issuedAt);
         if (delayMs > 0) {
           throw new ApiError('rate_limited', 'too many sign-in codes were requested for email', {
             retryAfterSeconds: Math.ceil(delayMs / 1000),
           });
         }
-        const activeCode = codes.find(candidate => candidate.codeHash);
-        if (activeCode) await updateSignInCode(transaction, activeCode.id, { codeHash: null });
         await deleteSignInCodes(
           transaction,
           codes
@@ -88,7 +87,7 @@ export function createSignInCodeService({
         await mail.sendMail({ to: user.email, language, template: 'signInCode', values: { code } });
       } catch (error) {
         logger.error({ error }, 'sign-in code delivery failed');
-        // An undelivered code does not count against the quota, unless it was guessed at.
+        // Unless it was guessed at, an undelivered code neither counts nor supersedes another.
         await storage.runTransaction(async transaction => {
           await lockUser(transaction, user.id);
           const issuedCode = (await listSignInCodes(transaction, user.id)).find(
@@ -103,10 +102,9 @@ export function createSignInCodeService({
     async verifyCode(user, code) {
       const isAccepted = await storage.runTransaction(async transaction => {
         await lockUser(transaction, user.id);
-        const activeCode = (await listSignInCodes(transaction, user.id)).find(
-          candidate => candidate.codeHash,
-        );
-        if (!activeCode || getTime() >= activeCode.issuedAt + CODE_LIFETIME_MS) return false;
+        const [activeCode] = await listSignInCodes(transaction, user.id);
+        if (!activeCode?.codeHash || getTime() >= activeCode.issuedAt + CODE_LIFETIME_MS)
+          return false;
 
         const isMatch = activeCode.codeHash === hashCode(user, code);
         const failedAttemptCount = activeCode.failedAttemptCount + (isMatch ? 0 : 1);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
   getEmailDomain,
@@ -45,6 +46,23 @@ function isActiveAdmin(user: User): boolean {
   return user.active && isBodyAdmin(user);
 }
 
+/**
+ * `changeMembership` for a body admin. The role is checked again under the lock, because the
+ * session was verified before the request body arrived, which a client can delay.
+ */
+export function administerBody<Result>(
+  context: ServiceContext,
+  { user, body }: MemberSession,
+  operation: (transaction: Storage) => Promise<Result>,
+): Promise<Result> {
+  return changeMembership(context, body.id, async transaction => {
+    if (!isActiveAdmin((await lockUser(transaction, user.id))!)) {
+      throw new ApiError('forbidden', 'user is no longer an active body_admin');
+    }
+    return operation(transaction);
+  });
+}
+
 export function createTeamService(context: ServiceContext): TeamService {
   const { config, storage, mail, getTime } = context;
 
@@ -69,7 +87,8 @@ export function createTeamService(context: ServiceContext): TeamService {
       return isBodyAdmin(session.user) ? users : users.map(({ email, ...member }) => member);
     },
 
-    async inviteUser({ user: inviter, body }, { email, role }) {
+    async inviteUser(session, { email, role }) {
+      const { user: inviter, body } = session;
       if (!matchesAllowedDomain(email, body.allowedDomains)) {
         throw new ApiError(
           'email_domain_not_allowed',
@@ -77,7 +96,7 @@ export function createTeamService(context: ServiceContext): TeamService {
         );
       }
       const { language } = inviter;
-      const user = await changeMembership(context, body.id, transaction =>
+      const user = await administerBody(context, session, transaction =>
         insertMember(context, transaction, {
           bodyId: body.id,
           email,
@@ -86,7 +105,7 @@ export function createTeamService(context: ServiceContext): TeamService {
           invitedBy: inviter.id,
         }),
       );
-      await mail.sendNotification({
+      mail.queueNotification({
         to: email,
         language,
         template: 'invitation',
@@ -95,8 +114,9 @@ export function createTeamService(context: ServiceContext): TeamService {
       return user;
     },
 
-    updateMember: ({ body }, userId, update) =>
-      changeMembership(context, body.id, async transaction => {
+    updateMember: (session, userId, update) =>
+      administerBody(context, session, async transaction => {
+        const { body } = session;
         const previous = await lockUser(transaction, userId);
         if (previous?.bodyId !== body.id) {
           throw new ApiError('user_not_found', 'id does not name a user of this body');
@@ -113,7 +133,10 @@ export function createTeamService(context: ServiceContext): TeamService {
         return user;
       }),
 
-    updateProfile(session, update) {
+    async updateProfile(session, update) {
+      // A new membershipVersion would make every phone of the body reload its members.
+      if (isDeepStrictEqual({ ...session.user, ...update }, session.user)) return session.user;
+
       async function writeProfile(transaction: Storage): Promise<User> {
         const user = { ...(await lockUser(transaction, session.user.id))!, ...update };
         await updateUser(transaction, user);

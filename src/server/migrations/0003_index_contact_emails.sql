@@ -1,0 +1,2 @@
+ALTER TABLE `bodies` ADD `contact_email_hash` varchar(43) CHARACTER SET utf8mb4 COLLATE utf8mb4_bin NOT NULL;--> statement-breakpoint
+CREATE INDEX `bodies_contact_email_hash` ON `bodies` (`contact_email_hash`);
