@@ -1,5 +1,6 @@
 import { afterAll } from 'vitest';
 import { startTestServer } from '../../support/testServer';
+import { queryDatabase } from './databaseTools';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -30,13 +31,8 @@ export async function startServerFixture(options: ServerOptions = {}) {
       instances.push(instance);
       return instance;
     },
-    async queryDatabase(statement: string, values: unknown[] = []) {
-      const [rows] = await server.services.context.storage.executor.$client.query(
-        statement,
-        values,
-      );
-      return rows as Record<string, unknown>[];
-    },
+    queryDatabase: (statement: string, values?: unknown[]) =>
+      queryDatabase(server.databaseUrl, statement, values),
   };
 }
 
