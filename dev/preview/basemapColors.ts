@@ -21,7 +21,7 @@ export const LIGHT_COLORS = {
   parkLabel: '#436e37',
   facilityLabel: '#94583f',
   placeLabel: '#55627c',
-  labelHalo: '#ffffffe0',
+  labelHalo: 'rgba(255, 255, 255, 0.88)',
 };
 
 export type BasemapColors = typeof LIGHT_COLORS;
@@ -49,5 +49,5 @@ export const DARK_COLORS: BasemapColors = {
   parkLabel: '#8dbb9c',
   facilityLabel: '#c9a797',
   placeLabel: '#a2b1ca',
-  labelHalo: '#141b27e0',
+  labelHalo: 'rgba(20, 27, 39, 0.88)',
 };

@@ -3,6 +3,9 @@ import type { ReverseGeocodeResult } from '@reliefmark/domain';
 
 type AddressParts = Pick<ReverseGeocodeResult, 'street' | 'houseNumber' | 'locality' | 'country'>;
 
+/** The postal formats of these territories omit the street or the locality. */
+const INCOMPLETE_FORMATS = new Set(['AQ', 'HK', 'MO', 'PN']);
+
 /** One line in the country's customary order. */
 export function formatAddress({ street, houseNumber, locality, country }: AddressParts): string {
   // The library drops or rewrites some values, so it receives placeholders and only orders them.
@@ -16,10 +19,11 @@ export function formatAddress({ street, houseNumber, locality, country }: Addres
       road: 'STREET',
       ...(houseNumber && { houseNumber: 'NUMBER' }),
       ...(locality && { city: 'LOCALITY' }),
-      ...(country && { countryCode: country }),
+      ...(country && !INCOMPLETE_FORMATS.has(country) && { countryCode: country }),
     },
     { output: 'array' },
   );
+  // A line can start or end with the separator of a part that is absent, such as the state.
   return lines
     .flatMap(line => line.match(/(STREET|NUMBER|LOCALITY)(.*(STREET|NUMBER|LOCALITY))?/)?.[0] ?? [])
     .join(', ')

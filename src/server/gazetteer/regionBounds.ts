@@ -18,7 +18,7 @@ const MAX_EDIT_RATIO = 0.25;
 
 const PART_SEPARATOR = /[,;/()&+]|\s(?:[-–—]|and|y|e|et|und)\s/i;
 const GENERIC_WORDS = new Set(
-  `the of de del do da dos das di du la le el greater gran metropolitan metropolitana area
+  `the of de del do da dos das di du la le el greater gran metro metropolitan metropolitana area
   state estado province provincia region regiao regione department departamento departement depto
   county condado district distrito municipality municipio city ciudad cidade comunidad comuna
   prefecture governorate oblast canton kanton parish division`.split(/\s+/),

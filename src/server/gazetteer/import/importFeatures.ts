@@ -6,7 +6,7 @@ import { appendToMultimap } from '../multimap';
 import { createCellWriter } from './cellWriter';
 import { ImportError } from './importError';
 
-const MAX_BUFFERED_FEATURES = 250_000;
+export const MAX_BUFFERED_FEATURES = 250_000;
 
 // In code points. With separators, the three stay within an event's MAX_ADDRESS_LENGTH.
 const MAX_STREET_LENGTH = 160;
