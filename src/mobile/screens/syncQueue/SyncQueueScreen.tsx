@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { CardSegment, SectionTitle } from '../../components/Card';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { FlashListCell } from '../../components/FlashListCell';
 import { Screen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -107,6 +108,7 @@ export function SyncQueueScreen(): ReactNode {
         data={items}
         keyExtractor={item => item.entry.change.id}
         renderItem={renderItem}
+        CellRendererComponent={FlashListCell}
         ListHeaderComponent={SyncOverview}
         ListEmptyComponent={renderEmptyState()}
         maintainVisibleContentPosition={{ disabled: true }}
