@@ -31,12 +31,11 @@ export function createEventStore(database: DeviceDatabase): EventStore {
   let isIndexing = false;
 
   function runIndexingBatch(): void {
-    index.newestFirst.listEvents();
     isIndexing = index.searchIndex.indexBatch(INDEXING_BATCH_SIZE);
     if (isIndexing) setTimeout(runIndexingBatch, 0);
   }
 
-  /** Sorts and indexes the events in idle time, ahead of the list and of the first keystroke. */
+  /** Builds the search index in idle time, so that the first keystroke does not have to. */
   function scheduleIndexing(): void {
     if (!isIndexing) setTimeout(runIndexingBatch, INDEXING_DELAY_MS);
     isIndexing = true;
@@ -61,6 +60,8 @@ export function createEventStore(database: DeviceDatabase): EventStore {
         let afterId: string | undefined = '';
         while (afterId !== undefined) afterId = await loadPage(afterId);
         set({ loadState: 'loaded', updates: new Map() });
+        // Sorts the events before the list is first opened.
+        setTimeout(index.newestFirst.listEvents, INDEXING_DELAY_MS);
         scheduleIndexing();
       } catch {
         set({ loadState: 'failed', updates: new Map() });

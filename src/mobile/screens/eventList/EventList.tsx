@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FlashListCell } from '../../components/FlashListCell';
 import type { LocalEvent } from '../../database/events';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useMemberNames } from '../../hooks/useMemberNames';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { SPACING } from '../../theme/theme';
 import { EventListHeader } from './EventListHeader';
@@ -34,6 +35,7 @@ export function EventList({ list }: { list: EventListState }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const refresh = useAsyncAction(useWorkspace().sync.requestCycle);
+  const getMemberName = useMemberNames();
   const listRef = useRef<FlashListRef<LocalEvent>>(null);
   useScrollToTop(listRef);
   useScrollAnchor(listRef, list);
@@ -51,10 +53,16 @@ export function EventList({ list }: { list: EventListState }): ReactNode {
   const renderRow = useCallback<ListRenderItem<LocalEvent>>(
     ({ item, index }) => (
       <CardSegment isFirst={index === 0} isLast={item.id === lastEventId}>
-        <EventRow event={item} origin={origin} searchTerms={searchTerms} onPress={openEvent} />
+        <EventRow
+          event={item}
+          origin={origin}
+          searchTerms={searchTerms}
+          getMemberName={getMemberName}
+          onPress={openEvent}
+        />
       </CardSegment>
     ),
-    [lastEventId, openEvent, origin, searchTerms],
+    [getMemberName, lastEventId, openEvent, origin, searchTerms],
   );
 
   return (

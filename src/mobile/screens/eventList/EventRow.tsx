@@ -9,7 +9,6 @@ import { SyncStateLabel } from '../../components/event/SyncStateLabel';
 import { Touchable } from '../../components/Touchable';
 import type { LocalEvent } from '../../database/events';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useMemberNames } from '../../hooks/useMemberNames';
 import { findExcerpt } from '../../services/search/findExcerpt';
 import { SPACING, useTheme } from '../../theme/theme';
 
@@ -20,26 +19,17 @@ interface EventRowProps {
   event: LocalEvent;
   /** Where distances are measured from. */
   origin: Coordinates | null;
-  /** Null without a search. */
+  /** During a search the row also shows its reference, and the matching passage or its author. */
   searchTerms: readonly string[] | null;
+  getMemberName(userId: string): string;
   onPress(eventId: string): void;
-}
-
-/** Shows what a search can match and the row otherwise hides: reference, passage or author. */
-function SearchMatch({ event, terms }: { event: LocalEvent; terms: readonly string[] }): ReactNode {
-  const getMemberName = useMemberNames();
-  const lineCount = Math.round(useTheme().textScale);
-  return (
-    <AppText variant="caption" tone="label" numberOfLines={lineCount}>
-      {`${getEventReference(event.id)} · ${findExcerpt(event, terms) ?? getMemberName(event.authorId)}`}
-    </AppText>
-  );
 }
 
 export const EventRow = memo(function EventRow({
   event,
   origin,
   searchTerms,
+  getMemberName,
   onPress,
 }: EventRowProps): ReactNode {
   const { t } = useTranslation();
@@ -64,7 +54,11 @@ export const EventRow = memo(function EventRow({
           </View>
         </View>
         <EventAddress address={event.address} numberOfLines={2} />
-        {searchTerms && <SearchMatch event={event} terms={searchTerms} />}
+        {searchTerms && (
+          <AppText variant="caption" tone="label" numberOfLines={Math.round(textScale)}>
+            {`${getEventReference(event.id)} · ${findExcerpt(event, searchTerms) ?? getMemberName(event.authorId)}`}
+          </AppText>
+        )}
         <View style={styles.line}>
           <AppText variant="secondary" tone="secondary" style={styles.content}>
             <AppText variant="secondary" weight="bold" color={colors.status[event.status].text}>

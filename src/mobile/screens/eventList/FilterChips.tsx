@@ -1,6 +1,7 @@
 import { EVENT_STATUSES, EVENT_TYPES, SEVERITY_LEVELS } from '@reliefmark/domain';
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EVENT_STATUS_ICONS, EVENT_TYPE_ICONS } from '../../components/event/eventIcons';
@@ -10,7 +11,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { useFormatter } from '../../hooks/useFormatter';
 import { PERIODS } from '../../services/eventQuery/eventFilter';
 import { SORT_ORDERS } from '../../services/eventQuery/eventOrder';
-import { useTheme } from '../../theme/theme';
+import { SIZE, SPACING, useTheme } from '../../theme/theme';
 import type { EventListState } from './useEventList';
 
 interface MultipleChoiceChipProps<Value> {
@@ -70,6 +71,11 @@ function MultipleChoiceChip<Value extends string | number>({
   );
 }
 
+/** For a tablet, where a scrolling row would be cut off in the middle of the screen. */
+function WrappedChips({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.wrappedChips}>{children}</View>;
+}
+
 export function FilterChips({ list }: { list: EventListState }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -78,6 +84,7 @@ export function FilterChips({ list }: { list: EventListState }): ReactNode {
   const { filter, sortOrder } = list;
   const { updateFilter } = filter;
   const matchCount = list.events.length;
+  const Container = useWindowDimensions().width > SIZE.maxContentWidth ? WrappedChips : ChipRow;
 
   function renderToggle(name: 'isMine' | 'hasNoAction' | 'hasHomeless', label: string): ReactNode {
     return (
@@ -92,7 +99,7 @@ export function FilterChips({ list }: { list: EventListState }): ReactNode {
 
   return (
     <>
-      <ChipRow>
+      <Container>
         <Chip
           label={t(`eventList.sort.${sortOrder}`)}
           accessibilityHint={t('eventList.sort.title')}
@@ -144,7 +151,7 @@ export function FilterChips({ list }: { list: EventListState }): ReactNode {
         />
         {renderToggle('hasNoAction', t('eventList.filter.noAction'))}
         {renderToggle('hasHomeless', t('eventList.filter.withHomeless'))}
-      </ChipRow>
+      </Container>
       {openSheet === 'sort' && (
         <OptionSheet
           title={t('eventList.sort.title')}
@@ -166,3 +173,7 @@ export function FilterChips({ list }: { list: EventListState }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

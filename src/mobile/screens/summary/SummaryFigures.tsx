@@ -22,7 +22,7 @@ const HOMELESS_GROUPS = [
 
 export function SummaryFigures({ summary }: { summary: SummaryState }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { openList, period, totals } = summary;
   return (
     <>
@@ -41,7 +41,13 @@ export function SummaryFigures({ summary }: { summary: SummaryState }): ReactNod
           figures={listTypesByCount(totals).map(type => ({
             label: t(`event.type.${type}`),
             count: totals.byType[type],
-            leading: <Icon glyph={EVENT_TYPE_ICONS[type]} color={colors.text.primary} size={18} />,
+            leading: (
+              <Icon
+                glyph={EVENT_TYPE_ICONS[type]}
+                color={colors.text.primary}
+                size={18 * textScale}
+              />
+            ),
             onPress: () => openList({ types: [type] }),
           }))}
         />

@@ -2,7 +2,7 @@ import { EVENT_STATUSES, EVENT_TYPES, SEVERITY_LEVELS } from '@reliefmark/domain
 import type { TFunction } from 'i18next';
 import type { EventFilter } from './eventFilter';
 
-export interface FilterCriterion {
+interface FilterCriterion {
   name: keyof EventFilter;
   label: string;
 }

@@ -4,7 +4,9 @@ import type { LocalEvent } from '../../database/events';
 import { createFormatter } from '../formatter';
 import { type CsvColumn, writeCsv } from './csvWriter';
 import { type ExportSource, mapBatches, roundCoordinate } from './exportSource';
-import { formatLocalTime, formatUtcOffset } from './localTime';
+import { formatLocalTime } from './localTime';
+
+type TimeField = 'createdAt' | 'updatedAt' | 'occurredAt';
 
 /** Translates each distinct value of a field once, since `t` costs more than the rest of a row. */
 function createLabelGetter<Field extends keyof LocalEvent>(
@@ -16,6 +18,22 @@ function createLabelGetter<Field extends keyof LocalEvent>(
     if (!labels.has(value)) labels.set(value, translateValue(value));
     return labels.get(value)!;
   };
+}
+
+/**
+ * Each time in the device's zone, then in UTC. The first form has the space that Excel needs to
+ * read a time, and the second the `T` that LibreOffice needs with its default import settings.
+ */
+function createTimeColumns<Field extends TimeField>(
+  fields: Field[],
+  { t }: ExportSource,
+): CsvColumn<Record<Field, string>>[] {
+  type Column = CsvColumn<Record<Field, string>>;
+  const getHeader = (field: TimeField): string => t(`exports.time.${field}`);
+  return [
+    ...fields.map((field): Column => [getHeader(field), row => formatLocalTime(row[field])]),
+    ...fields.map((field): Column => [`${getHeader(field)} (UTC)`, row => row[field].slice(0, 19)]),
+  ];
 }
 
 /** The columns that say which event a row is about, in both files. */
@@ -45,9 +63,7 @@ export function buildEventsCsv(source: ExportSource): Promise<string> {
     [t('exports.column.actionCount'), event => event.actionCount],
     [t('exports.column.latestAction'), event => event.latestAction?.text ?? null],
     [t('exports.column.author'), event => getMemberName(event.authorId)],
-    [t('exports.column.createdAt'), event => formatLocalTime(event.createdAt)],
-    [t('exports.column.updatedAt'), event => formatLocalTime(event.updatedAt)],
-    [t('exports.column.timeZone'), event => formatUtcOffset(event.createdAt)],
+    ...createTimeColumns(['createdAt', 'updatedAt'], source),
     [
       t('exports.column.locationSource'),
       createLabelGetter('locationSource', value => t(`exports.locationSource.${value}`)),
@@ -74,11 +90,9 @@ export async function buildActionsCsv(source: ExportSource): Promise<string> {
 
   const columns: CsvColumn<ActionEntry>[] = [
     [t('exports.column.reference'), action => getEventReference(action.eventId)],
-    [t('exports.column.occurredAt'), action => formatLocalTime(action.occurredAt)],
     [t('exports.column.action'), action => action.text],
     [t('exports.column.author'), action => getMemberName(action.authorId)],
-    [t('exports.column.createdAt'), action => formatLocalTime(action.createdAt)],
-    [t('exports.column.timeZone'), action => formatUtcOffset(action.occurredAt)],
+    ...createTimeColumns(['occurredAt', 'createdAt'], source),
     ...createEventColumns(source).map(([header, getValue]): CsvColumn<ActionEntry> => [
       header,
       action => getValue(eventsById.get(action.eventId)!),

@@ -4,8 +4,8 @@ import { mapBatches } from './exportSource';
 /** Without it Excel reads UTF-8 as the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
-/** The start of a formula, or a reference such as `12E-345` that looks like an exponent. */
-const EVALUATED_TEXT = /^(\s*[=+\-@＝＋－＠]|[\t\r]|\d+E-\d+$)/;
+/** What a spreadsheet would convert: a formula, reference `12E-345`, house `12/3`, phone `099123456`. */
+const EVALUATED_TEXT = /^(\s*[=+\-@＝＋－＠]|[\t\r]|(\d+E-\d+|\d\d?[-/:][-/:\d]+|0\d+)$)/;
 
 type CellValue = string | number | null;
 export type CsvColumn<Row> = readonly [header: string, getValue: (row: Row) => CellValue];

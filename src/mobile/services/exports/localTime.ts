@@ -1,6 +1,6 @@
 const MINUTE_MS = 60_000;
 
-/** `2027-01-07 09:14:05` in the device's time zone, which spreadsheets parse in every locale. */
+/** `2027-01-07 09:14:05` in the device's time zone. */
 export function formatLocalTime(time: string | number): string {
   const date = new Date(time);
   const text = new Date(date.getTime() - date.getTimezoneOffset() * MINUTE_MS).toISOString();

@@ -67,7 +67,7 @@ describe('the events CSV', () => {
           event.address,
           `'${event.notes}`,
           '2027-03-16 11:00:00',
-          'UTC-03:00',
+          '2027-03-16T14:00:00',
         ]),
       );
     },
@@ -84,6 +84,8 @@ describe('the events CSV', () => {
     '＝1',
     '=A1\nB',
     '12E-345',
+    '12/3',
+    '099123456',
   ])('marks %j as text in every field that a user types', async text => {
     const fields = {
       type: 'other',

@@ -4,7 +4,7 @@ import type { EventReplacement } from '../eventQuery/changeJournal';
 import { normalizeSearchText, splitWords } from './normalizeText';
 
 /** Holds no type name and no author name, so that a new language or name invalidates nothing. */
-export interface SearchEntry {
+interface SearchEntry {
   text: string;
   /** Without its hyphen. */
   reference: string;

@@ -5,7 +5,7 @@ import { findPartitionIndex } from '../eventQuery/eventOrder';
 
 const DAYS_PER_WEEK = 7;
 
-export interface DailyCount {
+interface DailyCount {
   dayStartMs: number;
   eventCount: number;
 }
