@@ -1,5 +1,5 @@
 // Draws src/mobile/assets/pins from the theme's colours. The digits need the Roboto font installed.
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { EVENT_STATUSES, EVENT_TYPES, type EventStatus, type EventType } from '@reliefmark/domain';
 import { Resvg } from '@resvg/resvg-js';
 import * as lucide from 'lucide-static';
@@ -82,7 +82,10 @@ function drawImages(colorScheme: ColorScheme): Map<string, string> {
   ]);
   for (const status of EVENT_STATUSES) {
     for (const type of [...EVENT_TYPES, null]) {
-      svgByName.set(getPinImageName(colorScheme, type, status), drawPin(colorScheme, type, status));
+      svgByName.set(
+        `${getPinImageName(type, status)}_${colorScheme}`,
+        drawPin(colorScheme, type, status),
+      );
     }
     const { label } = THEME_COLORS[colorScheme].status[status];
     for (let digit = 0; digit <= 9; digit += 1) {
@@ -95,7 +98,6 @@ function drawImages(colorScheme: ColorScheme): Map<string, string> {
 const imagesByScheme = { light: drawImages('light'), dark: drawImages('dark') };
 const allImages = new Map([...imagesByScheme.light, ...imagesByScheme.dark]);
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const [name, svg] of allImages) {
   const image = new Resvg(svg, {
@@ -113,7 +115,8 @@ writeFileSync(
     'export const PIN_IMAGES = {',
     ...Object.entries(imagesByScheme).flatMap(([colorScheme, images]) => [
       `  ${colorScheme}: {`,
-      ...[...images.keys()].map(name => `    ${name},`),
+      // An image's name omits the scheme, so that the pins' data suits both.
+      ...[...images.keys()].map(name => `    ${name.replace(`_${colorScheme}`, '')}: ${name},`),
       '  },',
     ]),
     '};',

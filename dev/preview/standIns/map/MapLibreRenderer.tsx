@@ -34,8 +34,9 @@ async function addImage(map: MapLibreMap, name: string, url: string): Promise<vo
     resizeWidth: Math.round(original.width * pixelRatio),
     resizeQuality: 'high',
   });
-  const isMounted = (map.getContainer() as MapElement).map === map;
-  if (isMounted && !map.hasImage(name)) map.addImage(name, bitmap, { pixelRatio });
+  // A removed map warns about the image as soon as this promise settles.
+  if ((map.getContainer() as MapElement).map !== map) return new Promise(() => {});
+  if (!map.hasImage(name)) map.addImage(name, bitmap, { pixelRatio });
 }
 
 function createMap(container: HTMLElement, getProps: () => MapLibreRendererProps): MapLibreMap {

@@ -2,7 +2,6 @@ import type { Map as MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-
 import { HITBOX_SIZE, type MapRendererProps } from '../../../../src/mobile/platform/map';
 import { listTileKeys } from '../../../../src/mobile/services/map/tileRegions';
 import { BASEMAP_MAX_ZOOM } from '../../basemapStyle';
-import { BASEMAP_SOURCE_ID } from './mapStyle';
 import type { TileCache } from './tileCache';
 
 const LONG_PRESS_MS = 600;
@@ -85,8 +84,4 @@ export function bindViewEvents(
     ),
   );
   map.on('idle', reportBasemap);
-  map.on('error', event => {
-    if ('sourceId' in event && event.sourceId === BASEMAP_SOURCE_ID) reportBasemap();
-    else console.error(event.error);
-  });
 }

@@ -14,7 +14,7 @@ const DEMO_TILE_KEYS: ReadonlySet<string> = new Set(listTileKeys(BASEMAP_BOUNDS,
 
 /** A tile key is `zoom/x/y`. */
 export interface TileCache extends TilePackManager {
-  /** Rejects when the device is offline and does not have the tile. */
+  /** A tile that is unavailable is empty, because MapLibre cannot refresh one that failed. */
   loadTile(tileKey: string, signal: AbortSignal): Promise<ArrayBuffer>;
   /** True when the latest load of one tile failed, or all are outside the demo town. */
   hasMissingTiles(tileKeys: readonly string[]): boolean;
@@ -61,8 +61,9 @@ export function createTileCache(deviceName: string, network: NetworkMonitor): Ti
         // MapLibre transfers the buffer to its worker.
         return tile.slice(0);
       } catch (error) {
-        if (!signal.aborted) failedTileKeys.add(tileKey);
-        throw error;
+        if (signal.aborted) throw error;
+        failedTileKeys.add(tileKey);
+        return new ArrayBuffer(0);
       }
     },
     hasMissingTiles: tileKeys =>

@@ -56,7 +56,7 @@ export function MiniMap({
         {MapRenderer && (
           <Image
             aria-hidden
-            source={images[getPinImageName(colorScheme, type, status)] as number}
+            source={images[getPinImageName(type, status)] as number}
             style={styles.pin}
           />
         )}

@@ -14,7 +14,6 @@ import {
   type PinData,
 } from '../../services/map/pinData';
 import { EMPTY_COLLECTION } from '../../services/map/shapes';
-import { useTheme } from '../../theme/theme';
 
 const MIN_REBUILD_INTERVAL_MS = 150;
 const NO_PINS: PinData = {
@@ -43,7 +42,6 @@ export function usePinData(
 ): PinData {
   const { clock } = useRuntime().adapters;
   const { events } = useWorkspace().stores;
-  const { colorScheme } = useTheme();
   const isFocused = useIsFocused();
   const [pinData, setPinData] = useState(NO_PINS);
 
@@ -73,7 +71,6 @@ export function usePinData(
         isOutdated = false;
         aggregationWindow = getCurrentWindow();
         const next = await buildPinData(events.getState().eventsById.values(), {
-          colorScheme,
           matchesFilter,
           focusedEventId,
           aggregationWindow,
@@ -102,7 +99,7 @@ export function usePinData(
       cancelTimer?.();
       subscriptions.forEach(unsubscribe => unsubscribe());
     };
-  }, [clock, colorScheme, controller, events, focusedEventId, isFocused, matchesFilter]);
+  }, [clock, controller, events, focusedEventId, isFocused, matchesFilter]);
 
   return pinData;
 }

@@ -20,7 +20,7 @@ import type { HomeCamera } from './useHomeCamera';
 const BOTTOM_MARGIN = ATTRIBUTION_HEIGHT - SPACING.md;
 const BUTTON_PITCH = SIZE.touchTarget + SPACING.md;
 const MIN_HEIGHT = BOTTOM_MARGIN + SIZE.addButton + 2 * BUTTON_PITCH;
-const MIN_HEIGHT_WITH_ZOOM = MIN_HEIGHT + 2 * BUTTON_PITCH;
+const FULL_HEIGHT = MIN_HEIGHT + 2 * BUTTON_PITCH;
 
 function Legend(): ReactNode {
   const styles = useStyles();
@@ -46,7 +46,7 @@ interface MapControlsProps {
   onShowAll: (() => void) | undefined;
 }
 
-/** Takes the height that the banners leave. The zoom buttons give way when that is little. */
+/** Takes the height that the banners leave. Below `FULL_HEIGHT` it omits the legend and zoom. */
 export function MapControls({ camera, onShowAll }: MapControlsProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -54,24 +54,24 @@ export function MapControls({ camera, onShowAll }: MapControlsProps): ReactNode 
   const navigation = useNavigation();
   const { adapters, stores } = useRuntime();
   const hasFix = useStore(stores.location, state => state.fix !== null);
-  const [hasRoomForZoom, setHasRoomForZoom] = useState(true);
+  const [hasFullHeight, setHasFullHeight] = useState(true);
   const { controller, isFollowing, followDevice } = camera;
 
   return (
     <View
       style={styles.container}
       onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setHasRoomForZoom(layout.height >= MIN_HEIGHT_WITH_ZOOM)
+        layout.height > 0 && setHasFullHeight(layout.height >= FULL_HEIGHT)
       }
     >
       <View style={styles.information}>
         <ScaleBar controller={controller} />
-        {adapters.MapRenderer && <Legend />}
+        {adapters.MapRenderer && hasFullHeight && <Legend />}
       </View>
       <View style={styles.buttons}>
         {adapters.MapRenderer && (
           <>
-            {hasRoomForZoom && <ZoomButtons controller={controller} />}
+            {hasFullHeight && <ZoomButtons controller={controller} />}
             {onShowAll && <MapButton icon={Scan} label={t('map.showAll')} onPress={onShowAll} />}
             {hasFix && (
               <MapButton

@@ -14,6 +14,7 @@ import { createThemedStyles, SPACING, useTheme } from '../../theme/theme';
 import { MapBanners } from './MapBanners';
 import { MapControls } from './MapControls';
 import { MapFilter } from './MapFilter';
+import { MapTextScale } from './MapTextScale';
 import { OverlappingEventsSheet } from './OverlappingEventsSheet';
 import { PinPreview } from './PinPreview';
 import { type HomeMap, useHomeMap } from './useHomeMap';
@@ -29,11 +30,10 @@ function HomeCanvas({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useRuntime().adapters;
-  const { colorScheme } = useTheme();
   const deviceShapes = useDeviceShapes();
   const selection = useMemo(
-    () => createCollection(selectedEvent ? [createPinFeature(selectedEvent, colorScheme)] : []),
-    [colorScheme, selectedEvent],
+    () => createCollection(selectedEvent ? [createPinFeature(selectedEvent)] : []),
+    [selectedEvent],
   );
   const { clustered, unclustered } = pinData;
   return (
@@ -76,7 +76,9 @@ export function MapScreen(): ReactNode {
         </View>
         {!selectedEvent && (
           <>
-            <MapBanners onHeightChange={homeMap.handleBannersLayout} />
+            <MapTextScale>
+              <MapBanners onHeightChange={homeMap.handleBannersLayout} />
+            </MapTextScale>
             <MapControls
               camera={camera}
               onShowAll={pinData.matchCount > 0 ? homeMap.showAllEvents : undefined}
@@ -85,11 +87,13 @@ export function MapScreen(): ReactNode {
         )}
       </View>
       {selectedEvent && (
-        <PinPreview
-          event={selectedEvent}
-          onHeightChange={homeMap.handlePreviewLayout}
-          onClose={clearSelection}
-        />
+        <MapTextScale>
+          <PinPreview
+            event={selectedEvent}
+            onHeightChange={homeMap.handlePreviewLayout}
+            onClose={clearSelection}
+          />
+        </MapTextScale>
       )}
       {overlappingEventIds && isFocused && (
         <OverlappingEventsSheet

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Body, Bounds } from '@reliefmark/domain';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { MAX_BAR_TEXT_SCALE } from '../../components/ScreenHeader';
@@ -11,6 +12,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
+import { SPACING } from '../../theme/theme';
 import { formatExtent, useDownloadPlan } from './useDownloadPlan';
 
 function AreaSummary({
@@ -22,8 +24,13 @@ function AreaSummary({
   note: string;
   isWarning?: boolean;
 }): ReactNode {
+  // It never shrinks: its height changes the framed area, which could change the note in a loop.
+  const [minHeight, setMinHeight] = useState(0);
   return (
-    <>
+    <View
+      style={{ minHeight, gap: SPACING.xs }}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+    >
       <AppText weight="bold" maxScale={MAX_BAR_TEXT_SCALE}>
         {summary}
       </AppText>
@@ -35,7 +42,7 @@ function AreaSummary({
       >
         {note}
       </AppText>
-    </>
+    </View>
   );
 }
 

@@ -18,7 +18,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { TileRegion } from '../../services/map/tileRegions';
 import { SPACING, useTheme } from '../../theme/theme';
-import { formatExtent, useIsOnline } from './useDownloadPlan';
+import { formatExtent, formatSize, useIsOnline } from './useDownloadPlan';
 
 export function TileRegionCard({ region }: { region: TileRegion }): ReactNode {
   const { t } = useTranslation();
@@ -66,7 +66,7 @@ export function TileRegionCard({ region }: { region: TileRegion }): ReactNode {
   )[downloadedAt ? 'complete' : isDownloading ? 'downloading' : 'incomplete'];
   const details = [
     formatExtent(region.bounds, formatter),
-    formatter.formatBytes(region.sizeBytes),
+    formatSize(region.sizeBytes, formatter),
     ...(downloadedAt ? [formatter.formatDateTime(downloadedAt)] : []),
   ];
 
@@ -92,7 +92,7 @@ export function TileRegionCard({ region }: { region: TileRegion }): ReactNode {
       </ListRow>
       {!downloadedAt && (
         <View style={styles.progress}>
-          <ProgressBar label={name} fraction={fraction} />
+          <ProgressBar label={name} fraction={percent / 100} />
           {downloadStates[id] === 'failed' && (
             <AppText role="alert" variant="secondary" tone="warning">
               {t('offlineMaps.failure')}

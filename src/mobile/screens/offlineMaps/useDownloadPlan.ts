@@ -24,6 +24,11 @@ export function formatExtent(bounds: Bounds, { formatDistance }: Formatter): str
   return `${formatDistance(widthM)} × ${formatDistance(heightM)}`;
 }
 
+/** Keeps the number and its unit on one line. */
+export function formatSize(sizeBytes: number, { formatBytes }: Formatter): string {
+  return formatBytes(sizeBytes).replace(' ', '\u00a0');
+}
+
 export function useIsOnline(): boolean {
   return useStore(useWorkspace().sync.status, state => state.isOnline);
 }
@@ -47,7 +52,7 @@ export function useDownloadPlan(bounds: Bounds): DownloadPlan {
   const quotaViolation = findQuotaViolation(bounds, regions);
   if (quotaViolation) return { summary: extent, obstacle: quotaViolation };
   const sizeBytes = tilePacks!.estimateSizeBytes(bounds, getQuotaUsage(bounds));
-  const summary = t('offlineMaps.estimate', { extent, size: formatter.formatBytes(sizeBytes) });
+  const summary = t('offlineMaps.estimate', { extent, size: formatSize(sizeBytes, formatter) });
   if (sizeBytes + RESERVED_DISK_BYTES > freeDiskBytes) return { summary, obstacle: 'disk_full' };
   return { summary, obstacle: isOnline ? null : 'offline' };
 }

@@ -60,7 +60,7 @@ describe.each(['light', 'dark'] as const)('the %s overlay styles', colorScheme =
 
   it('have a pin image for every type and status', () => {
     const names = [...EVENT_TYPES, null].flatMap(type =>
-      EVENT_STATUSES.map(status => getPinImageName(colorScheme, type, status)),
+      EVENT_STATUSES.map(status => getPinImageName(type, status)),
     );
     expect(Object.keys(PIN_IMAGES[colorScheme])).toEqual(expect.arrayContaining(names));
   });

@@ -17,7 +17,6 @@ function buildEvents(eventCount: number, overrides: Partial<PinEvent> = {}): Pin
 
 async function buildProperties(events: PinEvent[], options = {}) {
   const { clustered, unclustered, matchCount } = await buildPinData(events, {
-    colorScheme: 'light',
     matchesFilter: () => true,
     focusedEventId: null,
     aggregationWindow: null,

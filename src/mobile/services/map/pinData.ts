@@ -1,7 +1,6 @@
 import { EVENT_STATUSES, type EventType } from '@reliefmark/domain';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { LocalEvent, RecordSyncState } from '../../database/events';
-import type { ColorScheme } from '../../theme/theme';
 import { getPinImageName } from './pinImageLayout';
 import { createCollection, createPointFeature, EMPTY_COLLECTION } from './shapes';
 import { getWorldSize, projectToWorld, type Viewport } from './viewport';
@@ -117,26 +116,22 @@ function addToCell(cell: Cell, { lat, lng, status, syncState }: PinEvent): void 
   properties.north = Math.max(properties.north, lat);
 }
 
-export function createPinFeature(event: PinEvent, colorScheme: ColorScheme): Feature {
+export function createPinFeature(event: PinEvent): Feature {
   return createPointFeature(event, {
     ...getEventProperties(event),
     eventId: event.id,
-    image: getPinImageName(colorScheme, event.type, event.status),
+    image: getPinImageName(event.type, event.status),
   });
 }
 
-function createCellFeature(
-  { firstEvent, latSum, lngSum, properties }: Cell,
-  colorScheme: ColorScheme,
-): Feature {
+function createCellFeature({ firstEvent, latSum, lngSum, properties }: Cell): Feature {
   const { eventCount } = properties;
   return eventCount === 1
-    ? createPinFeature(firstEvent, colorScheme)
+    ? createPinFeature(firstEvent)
     : createPointFeature({ lat: latSum / eventCount, lng: lngSum / eventCount }, properties);
 }
 
 interface PinDataOptions<Event> {
-  colorScheme: ColorScheme;
   matchesFilter(event: Event): boolean;
   /** This event's pin stays out of the clusters. */
   focusedEventId: string | null;
@@ -149,13 +144,7 @@ interface PinDataOptions<Event> {
 /** Unsent events stay out of the clusters until they are too many; clusters then carry the badge. */
 export async function buildPinData<Event extends PinEvent>(
   events: Iterable<Event>,
-  {
-    colorScheme,
-    matchesFilter,
-    focusedEventId,
-    aggregationWindow,
-    yieldToEventLoop,
-  }: PinDataOptions<Event>,
+  { matchesFilter, focusedEventId, aggregationWindow, yieldToEventLoop }: PinDataOptions<Event>,
 ): Promise<PinData> {
   const cells = new Map<number, Cell>();
   const firstMatches: Event[] = [];
@@ -185,7 +174,7 @@ export async function buildPinData<Event extends PinEvent>(
   }
 
   const createPins = (pinEvents: Event[]): FeatureCollection =>
-    createCollection(pinEvents.map(event => createPinFeature(event, colorScheme)));
+    createCollection(pinEvents.map(createPinFeature));
   if (matchCount <= MAX_UNCLUSTERED_PINS) {
     return { clustered: EMPTY_COLLECTION, unclustered: createPins(firstMatches), matchCount };
   }
@@ -193,9 +182,7 @@ export async function buildPinData<Event extends PinEvent>(
     unsentEvents.splice(0).forEach(aggregateEvent);
   }
   return {
-    clustered: createCollection(
-      [...cells.values()].map(cell => createCellFeature(cell, colorScheme)),
-    ),
+    clustered: createCollection([...cells.values()].map(createCellFeature)),
     unclustered: createPins([...unsentEvents, ...focusedEvents]),
     matchCount,
   };

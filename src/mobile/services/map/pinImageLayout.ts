@@ -15,12 +15,8 @@ export const PIN_IMAGE_SIZE = {
 };
 export const DIGIT_ADVANCE = 9;
 
-export function getPinImageName(
-  colorScheme: 'light' | 'dark',
-  type: EventType | null,
-  status: EventStatus,
-): string {
-  return `pin_${colorScheme}_${status}_${type ?? 'untyped'}`;
+export function getPinImageName(type: EventType | null, status: EventStatus): string {
+  return `pin_${status}_${type ?? 'untyped'}`;
 }
 
 export function getBadgeImageName(syncState: 'pending' | 'failed'): string {

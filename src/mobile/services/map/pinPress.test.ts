@@ -34,7 +34,7 @@ describe('resolvePinPress', () => {
     [10, ['near', 'far']],
   ])('with a second pin %i points away it selects %j', (offsetX, eventIds) => {
     const events = [buildEvent('far', offsetX), buildEvent('near', 0)];
-    const features = events.map(event => createPinFeature(event, 'light'));
+    const features = events.map(createPinFeature);
     expect(resolvePress(features, events)).toEqual({ kind: 'select', eventIds });
   });
 
