@@ -12,6 +12,8 @@ async function downloadFile({ fileName, mimeType, content }: SharedFile): Promis
 export function createDownloadSharer(): FileSharer {
   return {
     shareFile: downloadFile,
+    // A download leaves no copy in the app's storage.
+    deleteSharedFiles: async () => {},
     shareText: content =>
       downloadFile({ fileName: 'reliefmark.txt', mimeType: 'text/plain', content }),
   };

@@ -80,10 +80,12 @@ export interface SharedFile {
   content: string;
 }
 
-/** Both methods also resolve when the user closes the share sheet. */
+/** Sharing also resolves when the user closes the share sheet. */
 export interface FileSharer {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Removes the app's own copy of the latest shared file. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface DateTimeInputProps {

@@ -53,6 +53,8 @@ export function createRuntime(adapters: PlatformAdapters, config: AppConfig): Ru
 
   sessions.state.subscribe(state => {
     reportCurrentLanguage();
+    // An export holds the body's records. A failed deletion is repeated at the next start.
+    if (state.phase === 'signed_out') adapters.fileSharer.deleteSharedFiles().catch(() => {});
     notifications?.stop();
     notifications =
       state.phase === 'member'

@@ -32,3 +32,10 @@ test('rejects without opening the sheet when the file cannot be written', async 
   await expect(createFileSharer().shareFile(FILE)).rejects.toThrow('No space left');
   expect(RNShare.open).not.toHaveBeenCalled();
 });
+
+test('deletes the latest export on request', async () => {
+  FileAccess.exists.mockResolvedValueOnce(true);
+  await createFileSharer().deleteSharedFiles();
+
+  expect(FileAccess.unlink).toHaveBeenCalledWith('/app/cache/exports');
+});

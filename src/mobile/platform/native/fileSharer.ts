@@ -3,15 +3,21 @@ import Share from 'react-native-share';
 import type { FileSharer } from '../adapters';
 
 export function createFileSharer(): FileSharer {
+  const directory = `${Dirs.CacheDir}/exports`;
+
+  async function deleteSharedFiles(): Promise<void> {
+    if (await FileSystem.exists(directory)) await FileSystem.unlink(directory);
+  }
+
   return {
+    deleteSharedFiles,
     async shareText(text) {
       await Share.open({ message: text, failOnCancel: false });
     },
     // A `data:` URL would need no file, but the library then derives the extension by itself.
     async shareFile({ fileName, mimeType, content }) {
-      const directory = `${Dirs.CacheDir}/exports`;
       // The receiving app can read a file after the sheet closes, so it stays until the next export.
-      if (await FileSystem.exists(directory)) await FileSystem.unlink(directory);
+      await deleteSharedFiles();
       await FileSystem.mkdir(directory);
       await FileSystem.writeFile(`${directory}/${fileName}`, content, 'utf8');
       await Share.open({
