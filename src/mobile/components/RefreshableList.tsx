@@ -1,11 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { SPACING } from '../theme/theme';
 
 interface RefreshableListProps<Item>
-  extends PropsWithChildren, Pick<FlashListProps<Item>, 'data' | 'renderItem'> {
+  extends PropsWithChildren, Pick<FlatListProps<Item>, 'data' | 'renderItem'> {
   emptyState: ReactNode;
   onRefresh(): Promise<unknown>;
 }
@@ -19,7 +18,7 @@ export function RefreshableList<Item extends { id: string }>({
 }: RefreshableListProps<Item>): ReactNode {
   const refresh = useAsyncAction(onRefresh);
   return (
-    <FlashList
+    <FlatList
       {...listProps}
       keyExtractor={item => item.id}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
@@ -27,13 +26,13 @@ export function RefreshableList<Item extends { id: string }>({
       refreshing={refresh.isRunning}
       onRefresh={refresh.run}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.lg },
+  content: { flexGrow: 1, padding: SPACING.lg },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

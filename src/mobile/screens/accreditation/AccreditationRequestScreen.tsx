@@ -4,7 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactNode, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BodyCard } from '../../components/body/BodyCard';
 import { Button } from '../../components/Button';
@@ -100,11 +100,13 @@ export function AccreditationRequestScreen({
       leading="close"
       footer={<Button label={t('accreditation.submitted.back')} onPress={navigation.goBack} />}
     >
-      <EmptyState
-        icon={Hourglass}
-        title={t('accreditation.submitted.status')}
-        hint={t('accreditation.submitted.nextStep')}
-      />
+      <View role="status">
+        <EmptyState
+          icon={Hourglass}
+          title={t('accreditation.submitted.status')}
+          hint={t('accreditation.submitted.nextStep')}
+        />
+      </View>
       <BodyCard body={{ ...request, status: 'pending' }} />
     </Screen>
   );

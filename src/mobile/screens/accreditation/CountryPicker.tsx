@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { FlatList, Modal, StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
@@ -26,14 +25,14 @@ export function CountryPicker({ selectedCode, onSelect, onClose }: CountryPicker
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const [query, setQuery] = useState('');
-  const listRef = useRef<FlashListRef<Country>>(null);
+  const listRef = useRef<FlatList<Country>>(null);
   const searchCountries = useMemo(() => createCountrySearch(i18n.language), [i18n.language]);
   const countries = useMemo(() => searchCountries(query), [query, searchCountries]);
   const title = t('accreditation.country.label');
 
   function changeQuery(text: string): void {
     setQuery(text);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
@@ -55,7 +54,7 @@ export function CountryPicker({ selectedCode, onSelect, onClose }: CountryPicker
             onChangeText={changeQuery}
           />
         </View>
-        <FlashList
+        <FlatList
           ref={listRef}
           data={countries}
           keyExtractor={country => country.code}
@@ -82,7 +81,7 @@ export function CountryPicker({ selectedCode, onSelect, onClose }: CountryPicker
             />
           }
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={20}
           contentContainerStyle={styles.list}
         />
       </Screen>

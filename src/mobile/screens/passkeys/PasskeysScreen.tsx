@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { RowCard } from '../../components/Card';
+import { RowCard, SectionTitle } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldError } from '../../components/FormField';
 import { QueryPlaceholder, StaleDataBanner } from '../../components/QueryStatus';
@@ -59,15 +59,18 @@ export function PasskeysScreen(): ReactNode {
       );
     }
     return (
-      <RowCard>
-        {query.data.map(passkey => (
-          <PasskeyRow
-            key={passkey.id}
-            passkey={passkey}
-            onRemove={() => handleRemoval(passkey.id)}
-          />
-        ))}
-      </RowCard>
+      <>
+        <SectionTitle>{t('signIn.passkeys.listTitle')}</SectionTitle>
+        <RowCard>
+          {query.data.map(passkey => (
+            <PasskeyRow
+              key={passkey.id}
+              passkey={passkey}
+              onRemove={() => handleRemoval(passkey.id)}
+            />
+          ))}
+        </RowCard>
+      </>
     );
   }
 
@@ -94,6 +97,7 @@ export function PasskeysScreen(): ReactNode {
         />
       )}
       {renderPasskeys()}
+      <SectionTitle>{t('signIn.passkeys.explanationTitle')}</SectionTitle>
       <RowCard>
         <PasskeyExplanation />
       </RowCard>

@@ -32,8 +32,9 @@ export function CodeStep({ flow }: { flow: SignInFlow }): ReactNode {
 
   async function submitCode(digits: string): Promise<void> {
     if (digits.length !== SIGN_IN_CODE_LENGTH) return setHasLengthError(true);
+    const { failure } = await flow.submitCode(digits);
     // After any other failure the code is still valid, so it stays for the retry.
-    if (getFailureCode(await flow.submitCode(digits)) === 'invalid_code') {
+    if (getFailureCode(failure) === 'invalid_code') {
       setCode(current => (current === digits ? '' : current));
     }
   }
@@ -46,7 +47,7 @@ export function CodeStep({ flow }: { flow: SignInFlow }): ReactNode {
   }
 
   async function resendCode(): Promise<void> {
-    if (await flow.requestCode()) return;
+    if (!(await flow.requestCode()).isSuccess) return;
     changeCode('');
     setCooldownSeconds(RESEND_COOLDOWN_SECONDS);
     showToast(t('signIn.code.resent'));

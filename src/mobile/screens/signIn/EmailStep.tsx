@@ -4,7 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -23,7 +23,11 @@ export function EmailStep({ flow, notice }: { flow: SignInFlow; notice: ReactNod
     defaultValues: { email: flow.email },
   });
   const { field, fieldState } = useController({ control, name: 'email' });
-  const submitForm = handleSubmit(({ email }) => flow.submitEmail(email));
+  const submitForm = handleSubmit(({ email }) => {
+    // On a small phone the keyboard would cover a refusal.
+    Keyboard.dismiss();
+    return flow.submitEmail(email);
+  });
 
   return (
     <StepCard title={t('signIn.title')} description={t('signIn.email.description')}>

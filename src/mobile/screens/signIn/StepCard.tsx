@@ -22,7 +22,11 @@ export function StepCard({ title, description, email, children }: StepCardProps)
         <AppText variant="secondary" tone="secondary">
           {description}
         </AppText>
-        {email ? <AppText weight="bold">{email}</AppText> : null}
+        {email ? (
+          <AppText weight="bold" maxScale={1.5}>
+            {email}
+          </AppText>
+        ) : null}
       </View>
       {children}
     </Card>

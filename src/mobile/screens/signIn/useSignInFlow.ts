@@ -14,12 +14,18 @@ interface SignInState {
   failure: SignInFailure | null;
 }
 
-/** The asynchronous methods never reject; they resolve to the failure, or to null. */
+/** An ignored or superseded operation has neither succeeded nor failed. */
+interface OperationResult {
+  isSuccess: boolean;
+  failure: SignInFailure | null;
+}
+
+/** The asynchronous methods never reject. */
 export interface SignInFlow extends SignInState {
   /** Prompts for the user's passkey if there is one, and otherwise has a code mailed. */
-  submitEmail(email: string): Promise<SignInFailure | null>;
-  requestCode(): Promise<SignInFailure | null>;
-  submitCode(code: string): Promise<SignInFailure | null>;
+  submitEmail(email: string): Promise<OperationResult>;
+  requestCode(): Promise<OperationResult>;
+  submitCode(code: string): Promise<OperationResult>;
   showStep(step: SignInState['step']): void;
 }
 
@@ -31,29 +37,37 @@ export function useSignInFlow(initialEmail: string, onSignedIn?: () => void): Si
     runningOperation: null,
     failure: null,
   });
-  const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const attemptRef = useRef<{ key: string; controller: AbortController }>(null);
+  useEffect(() => () => attemptRef.current?.controller.abort(), []);
 
   function updateState(update: Partial<SignInState>): void {
     setState(current => ({ ...current, ...update }));
   }
 
-  /** Supersedes the running operation, so that a code can be requested during a passkey prompt. */
+  /**
+   * Supersedes the running operation, so that a code can be requested during a passkey prompt. A
+   * repeat with the same `input` is ignored: it would replace or consume the single-use code.
+   */
   async function runOperation(
     operation: SignInOperation,
+    input: string,
     execute: (signal: AbortSignal) => Promise<SignInFailure | null>,
-  ): Promise<SignInFailure | null> {
-    controllerRef.current?.abort();
-    const { signal } = (controllerRef.current = new AbortController());
+  ): Promise<OperationResult> {
+    const key = `${operation}:${input}`;
+    if (attemptRef.current?.key === key) return { isSuccess: false, failure: null };
+    attemptRef.current?.controller.abort();
+    attemptRef.current = { key, controller: new AbortController() };
+    const { signal } = attemptRef.current.controller;
     updateState({ runningOperation: operation, failure: null });
     const failure = await execute(signal).catch((error: unknown): SignInFailure => ({
       source: 'start',
       error,
     }));
-    if (signal.aborted) return failure;
+    if (signal.aborted) return { isSuccess: false, failure: null };
+    attemptRef.current = null;
     if (failure) adapters.haptics.triggerFeedback('error');
     updateState({ runningOperation: null, failure });
-    return failure;
+    return { isSuccess: !failure, failure };
   }
 
   async function completeSignIn(
@@ -93,17 +107,20 @@ export function useSignInFlow(initialEmail: string, onSignedIn?: () => void): Si
   return {
     ...state,
     submitEmail: email =>
-      runOperation('start', signal =>
+      runOperation('start', email, signal =>
         requestChallenge(email, adapters.passkeys.isSupported() ? undefined : 'code', signal),
       ),
     requestCode: () =>
-      runOperation('request_code', signal => requestChallenge(state.email, 'code', signal)),
+      runOperation('request_code', state.email, signal =>
+        requestChallenge(state.email, 'code', signal),
+      ),
     submitCode: code =>
-      runOperation('verify_code', signal =>
+      runOperation('verify_code', code, signal =>
         completeSignIn(verifySignInCode(publicApi, state.email, code), signal),
       ),
     showStep(step) {
-      controllerRef.current?.abort();
+      attemptRef.current?.controller.abort();
+      attemptRef.current = null;
       updateState({ step, runningOperation: null, failure: null });
     },
   };

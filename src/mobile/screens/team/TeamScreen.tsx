@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
@@ -12,7 +13,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryPlaceholder, StaleDataBanner } from '../../components/QueryStatus';
 import { RefreshableList } from '../../components/RefreshableList';
 import { Screen } from '../../components/Screen';
-import { HeaderPillButton } from '../../components/ScreenHeader';
+import { HeaderPillButton, MAX_BAR_TEXT_SCALE } from '../../components/ScreenHeader';
 import { SyncBadge } from '../../components/SyncBadge';
 import { SearchField } from '../../components/TextField';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
@@ -25,9 +26,15 @@ import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 import { type MemberFilter, useTeam } from './useTeam';
 
+/** At a text scale of 1. In a narrower header the Invite label would break the title. */
+const MIN_WIDTH_FOR_INVITE_LABEL = 300;
+
 export function TeamScreen(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
+  const hasInviteLabel =
+    useWindowDimensions().width >=
+    MIN_WIDTH_FOR_INVITE_LABEL * Math.min(textScale, MAX_BAR_TEXT_SCALE);
   const { formatNumber } = useFormatter();
   const navigation = useNavigation();
   const { body, needsSignIn } = useAccount();
@@ -43,6 +50,11 @@ export function TeamScreen(): ReactNode {
     deactivated: colors.status.open,
     admins: colors.primary,
   };
+
+  const selectMember = useCallback((memberId: string) => {
+    Keyboard.dismiss();
+    setSelectedMemberId(memberId);
+  }, []);
 
   function clearFilters(): void {
     setSearchText('');
@@ -67,7 +79,8 @@ export function TeamScreen(): ReactNode {
         <>
           <HeaderPillButton
             icon={UserRoundPlus}
-            label={t('team.invite')}
+            label={hasInviteLabel ? t('team.invite') : ''}
+            aria-label={t('team.invite')}
             onPress={() => navigation.navigate('Invitation')}
           />
           <SyncBadge placement="header" />
@@ -78,7 +91,7 @@ export function TeamScreen(): ReactNode {
         data={visibleMembers}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === visibleMembers.length - 1}>
-            <MemberRow member={item} onSelect={setSelectedMemberId} />
+            <MemberRow member={item} onSelect={selectMember} />
           </CardSegment>
         )}
         emptyState={emptyState}
