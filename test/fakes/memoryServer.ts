@@ -17,10 +17,8 @@ import { createMemoryAccounts } from './memoryAccounts';
 import { createMemoryLog, type MemoryLog } from './memoryLog';
 import { createSeededRandom } from './seededRandom';
 
-export type MemoryServer = ReturnType<typeof createMemoryServer>;
-
 /** Replaces the server's answer. `respond` processes the request; throwing is a network failure. */
-export type InjectedFailure = (
+type InjectedFailure = (
   respond: () => HttpResponse,
   request: HttpRequest,
 ) => HttpResponse | Promise<HttpResponse>;

@@ -1,5 +1,3 @@
-export type VirtualClock = ReturnType<typeof createVirtualClock>;
-
 const START_TIME_MS = Date.parse('2027-03-01T10:00:00.000Z');
 
 /** Resolves when every promise chain that waits for no timer and no I/O has run. */

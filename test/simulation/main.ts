@@ -45,10 +45,11 @@ async function runParent() {
 
   await Promise.all(
     Array.from({ length: workerCount }, (_, index) => {
-      const worker = fork(fileURLToPath(import.meta.url), [
-        ...process.argv.slice(2),
-        `--worker-index=${index}`,
-      ]);
+      const worker = fork(
+        fileURLToPath(import.meta.url),
+        [...process.argv.slice(2), `--worker-index=${index}`],
+        { execArgv: [...process.execArgv, '--max-semi-space-size=64'] },
+      );
       return once(worker.on('message', recordResult), 'close');
     }),
   );

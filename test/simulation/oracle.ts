@@ -5,7 +5,7 @@ import type { OutboxCounts } from '../../src/mobile/database/outbox';
 import type { LogEntry } from '../fakes/memoryLog';
 import { computeExpectedEvents } from './expectedState';
 
-export type Guarantee = `G${1 | 2 | 3 | 4 | 5 | 6 | 7}`;
+type Guarantee = `G${1 | 2 | 3 | 4 | 5 | 6 | 7}`;
 
 export interface Violation {
   /** `exception` is an error that the app threw where none was injected. */

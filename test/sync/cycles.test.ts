@@ -102,6 +102,26 @@ describe('a cycle', () => {
     expect(events.filter(event => event.actionCount === 2)).toHaveLength(2100);
   });
 
+  test('reports the first sync only when the member list has arrived', async () => {
+    const { clock, server, addDevice } = await createSyncFixture();
+    server.injectFailure('/users', respond => clock.waitFor(1000).then(respond));
+    const device = await addDevice();
+    expect(device.getStatus().lastSyncAt).toBeNull();
+    await clock.advanceBy(1000);
+    expect(device.getStatus().lastSyncAt).not.toBeNull();
+  });
+
+  test('sends an item whose event arrives on an early page of a download', async () => {
+    const { colleague, device, server } = await createSyncFixture();
+    const changes = buildLog(2001);
+    await device.getWorkspace().recorder.updateEvent(changes[0].id, { severity: 5 });
+    await flushPromises();
+    expect(device.getStatus().failedCount).toBe(1);
+    server.pushChanges(colleague, changes);
+    await device.runCycle();
+    expect(await device.listOutboxItems()).toEqual([]);
+  });
+
   test('reloads the role and the members when the membership version rises', async () => {
     const { device, responder, server } = await createSyncFixture();
     server.accounts.updateUser(responder.email, { role: 'body_admin' });

@@ -58,18 +58,16 @@ export function createPullStep({
 
     const { download, lastSyncAt } = status.getState();
     const receivedCount = (download?.receivedCount ?? 0) + page.changes.length;
-    status.setState(
-      hasMore
-        ? { download: { receivedCount, totalCount: receivedCount + page.remainingCount } }
-        : { download: null, lastSyncAt: serverTime },
-    );
+    const totalCount = receivedCount + page.remainingCount;
+    status.setState({ download: hasMore ? { receivedCount, totalCount } : null });
     pulledPages.emit({ newChanges, isFirstDownload: lastSyncAt === null, hasMore });
-    return { hasMore, membershipVersion, requeuedCount };
+    return { hasMore, membershipVersion, requeuedCount, serverTime };
   }
 
   return async (signal, shouldYield) => {
     const cursor = await database.read(executor => readMetadata(executor, 'cursor'));
     let page = await fetchPage(cursor, signal);
+    let requeuedCount = 0;
     while (page.hasMore && !shouldYield()) {
       // The next page downloads while this one is stored. Both settle before an error is thrown.
       const [fetched, stored] = await Promise.allSettled([
@@ -78,8 +76,10 @@ export function createPullStep({
       ]);
       if (stored.status === 'rejected') throw stored.reason;
       if (fetched.status === 'rejected') throw fetched.reason;
+      requeuedCount += stored.value.requeuedCount;
       page = fetched.value;
     }
-    return storePage(page);
+    const progress = await storePage(page);
+    return { ...progress, requeuedCount: requeuedCount + progress.requeuedCount };
   };
 }

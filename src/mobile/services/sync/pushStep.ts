@@ -87,9 +87,14 @@ export function createPushStep({
       });
       const page = { changes, cursor: receipt.cursor, hasMore: false, serverTime };
       const { requeuedCount } = await storeLogPage(transaction, page, userId);
-      return { hasMore: false, membershipVersion: receipt.membershipVersion, requeuedCount };
+      return {
+        hasMore: false,
+        membershipVersion: receipt.membershipVersion,
+        requeuedCount,
+        serverTime,
+      };
     });
-    if (progress) status.setState({ lastSyncAt: serverTime, download: null });
+    if (progress) status.setState({ download: null });
     return { progress };
   }
 

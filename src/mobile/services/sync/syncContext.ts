@@ -57,6 +57,7 @@ export interface LogProgress {
   hasMore: boolean;
   membershipVersion: number;
   requeuedCount: number;
+  serverTime: string;
 }
 
 export function classifySyncError(error: unknown): SyncFailure {

@@ -101,6 +101,8 @@ export function createSyncCycle(
       if (hasRecovered || progress.hasMore) continue;
       if (progress.requeuedCount > 0 && requeueRoundCount++ < MAX_REQUEUE_ROUNDS) continue;
       await refreshAccount(progress.membershipVersion, signal);
+      // Set after the member list, without which the events have no author names.
+      status.setState({ lastSyncAt: progress.serverTime });
       if (!(await runGeocodeStep(context, signal))) return;
     }
   }
