@@ -7,7 +7,7 @@ export const RADIUS = { inset: 8, card: 12, sheet: 20, full: 999 } as const;
 export const SIZE = { touchTarget: 48, button: 52, addButton: 60, maxContentWidth: 720 } as const;
 export const SHADOW = {
   card: '0 1px 3px rgba(15, 23, 42, 0.14)',
-  floating: '0 2px 8px rgba(15, 23, 42, 0.25)',
+  floating: '0 0 0 1px rgba(148, 163, 184, 0.35), 0 2px 8px rgba(15, 23, 42, 0.25)',
 } as const;
 
 /** Font size and line height at a text scale of 1. */
