@@ -73,6 +73,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
             <ListRow
               icon={ShieldCheck}
               title={t('accreditation.title')}
+              titleTone="link"
               subtitle={t('signIn.accreditationHint')}
               onPress={() => navigation.navigate('AccreditationRequest')}
             />
