@@ -117,6 +117,14 @@ test('a database dump holds no code, token, email, name, address, coordinate or 
   for (const value of sensitiveValues) expect(dumpText).not.toMatch(value);
 });
 
+test('equal values never encrypt to the same ciphertext', () => {
+  const { cipher } = server.services.context.storage;
+  const ciphertexts = Array.from({ length: 3000 }, () =>
+    cipher.encryptJson('row', 1).toString('hex'),
+  );
+  expect(new Set(ciphertexts).size).toBe(3000);
+});
+
 test("an event with a damaged row does not block other events' items", async () => {
   const { responder } = await server.createTeam();
   const [damaged, intact] = [buildCreate(), buildCreate()];

@@ -13,6 +13,7 @@ import { ensureWrappedKey, updateWrappedKey } from '../models/dataKey.model';
 const ALGORITHM = 'aes-256-gcm';
 const KEY_LENGTH = 32;
 const IV_LENGTH = 12;
+const IVS_PER_BLOCK = 1024;
 const TAG_LENGTH = 16;
 
 /** `rowIdentity` is authenticated data: a ciphertext copied to another row fails to decrypt. */
@@ -36,13 +37,23 @@ export class DecryptionError extends Error {
   }
 }
 
+/** Each call of `randomBytes` has a fixed cost, so IVs are drawn in blocks. */
+function* generateIvs(): Generator<Buffer, never> {
+  for (;;) {
+    const block = randomBytes(IV_LENGTH * IVS_PER_BLOCK);
+    for (let offset = 0; offset < block.length; offset += IV_LENGTH) {
+      yield block.subarray(offset, offset + IV_LENGTH);
+    }
+  }
+}
+
 /** Layout: IV, ciphertext, authentication tag. */
 function encryptBuffer(
   key: KeyObject | Buffer,
   rowIdentity: string,
   plaintext: Buffer | string,
+  iv: Buffer = randomBytes(IV_LENGTH),
 ): Buffer {
-  const iv = randomBytes(IV_LENGTH);
   const cipher = createCipheriv(ALGORITHM, key, iv).setAAD(Buffer.from(rowIdentity));
   return Buffer.concat([iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
 }
@@ -94,9 +105,10 @@ async function loadDataKey(database: Database, name: string, keys: MasterKeys): 
 export async function loadDataCipher(database: Database, keys: MasterKeys): Promise<DataCipher> {
   const encryptionKey = await loadDataKey(database, 'encryption', keys);
   const hashKey = await loadDataKey(database, 'keyed_hash', keys);
+  const ivs = generateIvs();
   return {
     encryptJson: (rowIdentity, value) =>
-      encryptBuffer(encryptionKey, rowIdentity, JSON.stringify(value)),
+      encryptBuffer(encryptionKey, rowIdentity, JSON.stringify(value), ivs.next().value),
     decryptJson: (rowIdentity, ciphertext) =>
       JSON.parse(decryptBuffer(encryptionKey, rowIdentity, ciphertext).toString()),
     decryptBytes: (rowIdentity, ciphertext) =>

@@ -105,6 +105,7 @@ export function createPullService({ storage, getTime }: ServiceContext): PullSer
     head: LogHead,
     { since, checkpoint }: PullQuery,
   ): Promise<Pick<LogHead, keyof LogPosition>> {
+    if (since === undefined && checkpoint === undefined) return LOG_START;
     const sinceMs = since ? Date.parse(since) : -1;
     const start =
       sinceMs >= head.serverUpdatedAt

@@ -1,4 +1,4 @@
-import { createSecretKey, randomUUID } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
 import { ApiError, type Body, type Session, toTimestamp, type User } from '@reliefmark/domain';
 import { jwtVerify, SignJWT } from 'jose';
 import { findBody, isUnapprovedContact, toBody } from '../models/body.model';
@@ -51,7 +51,14 @@ function createUnauthenticatedError(): ApiError {
 
 export function createSessionService(context: ServiceContext): SessionService {
   const { config, storage, getTime } = context;
-  const signingKey = createSecretKey(Buffer.from(config.jwtSecret));
+  // jose would import any other form of the key again for each token.
+  const signingKey = subtle.importKey(
+    'raw',
+    Buffer.from(config.jwtSecret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
 
   function getSessionError(session: StoredSession): ApiError | null {
     const isConfiguredAdmin = config.platformAdminEmails.includes(session.user.email);
@@ -71,7 +78,7 @@ export function createSessionService(context: ServiceContext): SessionService {
       .setJti(randomUUID())
       .setIssuedAt(issuedAt)
       .setExpirationTime(issuedAt + TOKEN_LIFETIME_SECONDS)
-      .sign(signingKey);
+      .sign(await signingKey);
     return { token, user, body, serverTime: toTimestamp(getTime()), isFirstSignIn };
   }
 
@@ -121,7 +128,7 @@ export function createSessionService(context: ServiceContext): SessionService {
 
     async verifySessionToken(token) {
       const nowMs = getTime();
-      const { payload } = await jwtVerify(token, signingKey, {
+      const { payload } = await jwtVerify(token, await signingKey, {
         algorithms: ['HS256'],
         requiredClaims: ['exp', 'sid'],
         currentDate: new Date(nowMs),
