@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/TextField';
 import type { DraftForm } from '../../hooks/useDraftForm';
 import { type EventFormValues, getAddressSuggestion } from '../../services/records/eventFormValues';
-import { SPACING, useTheme } from '../../theme/theme';
+import { SIZE, SPACING, useTheme } from '../../theme/theme';
 import { getFieldError } from './fieldMessages';
 import { useAddressLookup } from './useAddressLookup';
 
@@ -46,13 +46,17 @@ export function AddressField({ form, original, onTypingChange }: AddressFieldPro
   return (
     <View style={styles.field}>
       <TextField
+        multiline
+        submitBehavior="blurAndSubmit"
+        scrollEnabled={false}
+        style={styles.input}
         label={t('event.field.address')}
         placeholder={
           isLookupRunning ? t('eventForm.address.lookingUp') : t('eventForm.address.placeholder')
         }
         error={getFieldError(form.errors, 'address', t)}
         value={text}
-        onChangeText={typedText => form.setField('address', typedText)}
+        onChangeText={typedText => form.setField('address', typedText.replace(/[\r\n]+/g, ' '))}
         onFocus={() => handleFocusChange(true)}
         onBlur={() => handleFocusChange(false)}
         autoCapitalize="words"
@@ -76,5 +80,7 @@ export function AddressField({ form, original, onTypingChange }: AddressFieldPro
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
+  // A long address wraps, so that its house number stays in view.
+  input: { minHeight: SIZE.touchTarget, paddingVertical: SPACING.md + 2 },
   spinner: { marginRight: SPACING.md },
 });
