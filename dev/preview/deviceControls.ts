@@ -37,7 +37,7 @@ const DEFAULT_CONTROLS: DeviceControls = {
   locationPermission: 'granted',
   hasFix: true,
   position: DEMO_TOWN_CENTER,
-  accuracyM: 25,
+  accuracyM: 45,
   fixAgeMs: 0,
   isDiskFull: false,
   isInBackground: false,

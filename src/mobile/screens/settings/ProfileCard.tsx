@@ -12,6 +12,7 @@ import { ModalSheet } from '../../components/ModalSheet';
 import { Pill } from '../../components/Pill';
 import { TextField } from '../../components/TextField';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAccount, useSession } from '../../hooks/useSession';
 import { describeError } from '../../services/errorMessages';
@@ -20,7 +21,7 @@ import { SPACING, useTheme } from '../../theme/theme';
 
 function DisplayNameSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { requestConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const session = useSession();
   const { displayName } = useAccount().user;
   const [text, setText] = useState(displayName);
@@ -38,14 +39,13 @@ function DisplayNameSheet({ onClose }: { onClose(): void }): ReactNode {
     error => setRequestError(describeError(error, t)),
   );
 
+  const confirmDiscard = useDiscardConfirmation({
+    title: t('settings.profile.discardTitle'),
+    message: t('settings.profile.discardMessage', { name: displayName }),
+  });
+
   async function requestClose(): Promise<void> {
-    const confirmation = {
-      title: t('settings.profile.discardTitle'),
-      message: t('settings.profile.discardMessage', { name: displayName }),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    };
-    if (text === displayName || (await requestConfirmation(confirmation))) onClose();
+    if (text === displayName || (await confirmDiscard())) onClose();
   }
 
   return (
