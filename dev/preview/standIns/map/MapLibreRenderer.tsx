@@ -17,8 +17,8 @@ import {
 } from '../../../../src/mobile/platform/map';
 import { PIN_IMAGE_SCALE } from '../../../../src/mobile/services/map/pinImageLayout';
 import { useTheme } from '../../../../src/mobile/theme/theme';
-import { bindPressEvents, bindViewEvents } from './mapEvents';
-import { BASEMAP_SOURCE_ID, createMapStyle } from './mapStyle';
+import { bindPressEvents, bindResizeEvents, bindViewEvents } from './mapEvents';
+import { createMapStyle, reloadBasemap } from './mapStyle';
 import type { TileCache } from './tileCache';
 
 /** `map` is for the end-to-end tests and the browser console. */
@@ -53,6 +53,7 @@ function createMap(container: HTMLElement, getProps: () => MapLibreRendererProps
     dragRotate: false,
     touchPitch: false,
     fadeDuration: 0,
+    trackResize: false,
     // Unit tests validate the layers.
     validateStyle: false,
     locale: { 'Map.Title': label },
@@ -60,11 +61,12 @@ function createMap(container: HTMLElement, getProps: () => MapLibreRendererProps
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.setMissingStyleImageResolver(name => addImage(map, name, String(images[name])));
+  bindResizeEvents(map);
   bindViewEvents(map, tileCache, getProps);
   if (isInteractive) bindPressEvents(map, getProps);
   void map.once('style.load', () => {
     const unsubscribe = network.subscribe(
-      ({ isConnected }) => isConnected && map.refreshTiles(BASEMAP_SOURCE_ID),
+      ({ isConnected }) => isConnected && tileCache.hasFailedTiles() && reloadBasemap(map),
     );
     map.on('remove', unsubscribe);
   });
@@ -94,7 +96,9 @@ export function MapLibreRenderer(props: MapLibreRendererProps): ReactNode {
     void map.once('style.load', () => setLoadedMap(map));
     return () => {
       delete container.map;
-      map.remove();
+      // Releasing a WebGL context blocks, so the next screen is drawn first.
+      map.stop();
+      setTimeout(() => map.remove());
     };
   }, []);
 

@@ -85,3 +85,18 @@ export function bindViewEvents(
   );
   map.on('idle', reportBasemap);
 }
+
+/** Unlike MapLibre's own tracking, this leaves the map of a hidden screen at its size. */
+export function bindResizeEvents(map: MapLibreMap): void {
+  const container = map.getContainer();
+  const canvas = map.getCanvas();
+  const observer = new ResizeObserver(() => {
+    if (
+      container.clientWidth !== canvas.clientWidth ||
+      container.clientHeight !== canvas.clientHeight
+    )
+      map.resize();
+  });
+  observer.observe(container);
+  map.on('remove', () => observer.disconnect());
+}

@@ -1,4 +1,4 @@
-import type { StyleSpecification } from 'maplibre-gl';
+import type { Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
 import type { MapOverlay, MapRendererProps } from '../../../../src/mobile/platform/map';
 import { MAP_COLORS } from '../../../../src/mobile/theme/mapPalette';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../../basemapStyle';
 
 export const TILE_PROTOCOL = 'demo-tiles';
-export const BASEMAP_SOURCE_ID = 'basemap';
+const BASEMAP_SOURCE_ID = 'basemap';
 
 function listLayers(overlays: readonly MapOverlay[]): object[] {
   return overlays.flatMap(({ id, layers }) => layers.map(layer => ({ ...layer, source: id })));
@@ -44,4 +44,17 @@ export function createMapStyle({ colorScheme, overlays }: MapRendererProps): Sty
       ...listLayers(overlays.filter(overlay => !overlay.isBelowBasemap)),
     ] as StyleSpecification['layers'],
   };
+}
+
+/** Replaces the source, because `refreshTiles` does not redraw tiles above its maximum zoom. */
+export function reloadBasemap(map: MapLibreMap): void {
+  const { layers, sources } = map.getStyle();
+  const basemapLayers = layers.filter(
+    layer => 'source' in layer && layer.source === BASEMAP_SOURCE_ID,
+  );
+  const nextLayer = layers[layers.indexOf(basemapLayers.at(-1)!) + 1];
+  for (const { id } of basemapLayers) map.removeLayer(id);
+  map.removeSource(BASEMAP_SOURCE_ID);
+  map.addSource(BASEMAP_SOURCE_ID, sources[BASEMAP_SOURCE_ID]!);
+  for (const layer of basemapLayers) map.addLayer(layer, nextLayer?.id);
 }

@@ -14,8 +14,9 @@ const DEMO_TILE_KEYS: ReadonlySet<string> = new Set(listTileKeys(BASEMAP_BOUNDS,
 
 /** A tile key is `zoom/x/y`. */
 export interface TileCache extends TilePackManager {
-  /** A tile that is unavailable is empty, because MapLibre cannot refresh one that failed. */
+  /** A tile that is unavailable is empty. */
   loadTile(tileKey: string, signal: AbortSignal): Promise<ArrayBuffer>;
+  hasFailedTiles(): boolean;
   /** True when the latest load of one tile failed, or all are outside the demo town. */
   hasMissingTiles(tileKeys: readonly string[]): boolean;
 }
@@ -66,6 +67,7 @@ export function createTileCache(deviceName: string, network: NetworkMonitor): Ti
         return new ArrayBuffer(0);
       }
     },
+    hasFailedTiles: () => failedTileKeys.size > 0,
     hasMissingTiles: tileKeys =>
       tileKeys.some(tileKey => failedTileKeys.has(tileKey)) ||
       !tileKeys.some(tileKey => DEMO_TILE_KEYS.has(tileKey)),
