@@ -30,7 +30,10 @@ export function createEventIndex(): EventIndex {
   const journal = createChangeJournal();
   const searchIndex = createSearchIndex();
 
-  function createView(sortEvents: () => LocalEvent[], compareEvents: EventComparator): SortedView {
+  function createView(
+    sortEvents: () => readonly LocalEvent[],
+    compareEvents: EventComparator,
+  ): SortedView {
     return {
       compareEvents,
       listEvents: journal.createView(sortEvents, (events, replacements) =>

@@ -47,12 +47,13 @@ export function findPartitionIndex(
   return low;
 }
 
-/** Returns a copy of `sortedEvents` with `replacements` applied, without sorting again. */
+/** Applies `replacements` without sorting again, and without changing `sortedEvents`. */
 export function replaceSortedEvents(
   sortedEvents: readonly LocalEvent[],
   replacements: readonly EventReplacement[],
   compareEvents: EventComparator,
-): LocalEvent[] {
+): readonly LocalEvent[] {
+  if (!replacements.some(({ previous, next }) => previous ?? next)) return sortedEvents;
   const events = sortedEvents.slice();
   const findIndex = (event: LocalEvent): number =>
     findPartitionIndex(events, other => compareEvents(other, event) < 0);

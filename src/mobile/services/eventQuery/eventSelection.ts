@@ -8,6 +8,7 @@ import {
   type EventPredicate,
   type FilterContext,
   filterEvents,
+  matchAnyEvent,
 } from './eventFilter';
 import type { EventIndex, SortedView } from './eventIndex';
 import { replaceSortedEvents } from './eventOrder';
@@ -68,8 +69,13 @@ export function createSelectionView(
         event => matchesOtherCriteria(event) && search.matchesEvent(event),
       );
       const listed = filterReplacements(counted, matchesStatus);
+      const isUnfiltered = [search.matchesEvent, matchesOtherCriteria, matchesStatus].every(
+        predicate => predicate === matchAnyEvent,
+      );
       return {
-        events: replaceSortedEvents(events, listed, sortedView.compareEvents),
+        events: isUnfiltered
+          ? sortedView.listEvents()
+          : replaceSortedEvents(events, listed, sortedView.compareEvents),
         totals: updateTotals(totals, counted),
         search,
       };

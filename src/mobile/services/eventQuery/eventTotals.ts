@@ -33,16 +33,20 @@ function copyTotals(totals?: EventTotals): EventTotals {
   };
 }
 
-function addEvent(totals: EventTotals, event: LocalEvent, sign: 1 | -1): void {
-  totals.byStatus[event.status] += sign;
-  totals.byType[event.type] += sign;
-  totals.bySeverity[event.severity] += sign;
-  totals.homelessByStatus[event.status] += sign * event.homelessCount;
+function addEvents(totals: EventTotals, events: readonly LocalEvent[], sign: 1 | -1): void {
+  const { byStatus, byType, bySeverity, homelessByStatus } = totals;
+  for (let index = 0; index < events.length; index += 1) {
+    const { status, type, severity, homelessCount } = events[index]!;
+    byStatus[status] += sign;
+    byType[type] += sign;
+    bySeverity[severity] += sign;
+    homelessByStatus[status] += sign * homelessCount;
+  }
 }
 
 export function computeTotals(events: readonly LocalEvent[]): EventTotals {
   const totals = copyTotals();
-  for (let index = 0; index < events.length; index += 1) addEvent(totals, events[index]!, 1);
+  addEvents(totals, events, 1);
   return totals;
 }
 
@@ -52,8 +56,8 @@ export function updateTotals(
 ): EventTotals {
   const totals = copyTotals(previousTotals);
   for (const { previous, next } of replacements) {
-    if (previous) addEvent(totals, previous, -1);
-    if (next) addEvent(totals, next, 1);
+    if (previous) addEvents(totals, [previous], -1);
+    if (next) addEvents(totals, [next], 1);
   }
   return totals;
 }
