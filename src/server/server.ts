@@ -17,12 +17,14 @@ import { createMailService, type Mailer } from './services/mail.service';
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 /** Long enough for a full batch on a 20 kbit/s link. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
+const DATABASE_TIMEOUT_MS = 15_000;
 
 export interface ServerDependencies {
   config: ServerConfig;
   mailer: Mailer;
   logger: Logger;
   getTime?: () => number;
+  databaseTimeoutMs?: number;
   /** Runs after the migrations and before the server listens. The default is `createApp`. */
   createRequestListener?: (services: Services) => RequestListener | Promise<RequestListener>;
 }
@@ -40,10 +42,11 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     mailer,
     logger,
     getTime = Date.now,
+    databaseTimeoutMs = DATABASE_TIMEOUT_MS,
     createRequestListener = createApp,
   } = dependencies;
   const mail = createMailService(mailer, logger);
-  const database = await openDatabase(config.databaseUrl);
+  const database = await openDatabase(config.databaseUrl, databaseTimeoutMs);
   try {
     const services = createServices({
       config,

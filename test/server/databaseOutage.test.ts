@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 import type { Change } from '@reliefmark/domain';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { dropDatabase } from '../../dev/server/databaseAdmin';
 import { createTestDatabase, startTestServer } from '../support/testServer';
 import { blockPushes, WAIT_OPTIONS } from './support/databaseTools';
 import { createRouteContext, resolveRoute, ROUTES } from './support/routeTable';
-import { runConcurrently, startServerFixture } from './support/serverFixture';
+import { countOutcomes, runConcurrently, startServerFixture } from './support/serverFixture';
 import { buildBatch, createSyncClient, listIds } from './support/syncClient';
 
 /** A loopback TCP proxy in front of the test database. */
@@ -15,9 +15,13 @@ async function startDatabaseProxy(databaseUrl: string) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port || 3306), noDelay: true };
   const sockets = new Set<Socket>();
+  let isFrozen = false;
   const proxy = createServer({ noDelay: true }, socket => {
     sockets.add(socket);
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+    const responseFilter = new Transform({
+      transform: (chunk, _encoding, callback) => callback(null, isFrozen ? undefined : chunk),
+    });
+    pipeline(socket, connect(target), responseFilter, socket, () => sockets.delete(socket));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   const { port } = proxy.address() as AddressInfo;
@@ -29,6 +33,10 @@ async function startDatabaseProxy(databaseUrl: string) {
     stop() {
       proxy.close();
       for (const socket of sockets) socket.destroy();
+    },
+    /** While frozen, connections stay open and receive nothing. */
+    setFrozen(value: boolean) {
+      isFrozen = value;
     },
     restart: () => once(proxy.listen(port, '127.0.0.1'), 'listening'),
   };
@@ -109,6 +117,26 @@ test('writers get 503 during outages, and every change is then stored once', asy
   expect(new Set(statuses)).toEqual(new Set([200, 503]));
   expect(listIds(await client.pullLog()).sort()).toEqual(listIds(pushed).sort());
   expect(await server.listEvents(body.id)).toHaveLength(pushed.length / 2);
+});
+
+test('a database that freezes while connected gives 503, also to queued requests', async () => {
+  const { responder, body } = await server.createTeam();
+  const instance = await startTestServer({ environment, databaseTimeoutMs: 4000 });
+  onTestFinished(() => instance.stop());
+  const client = createSyncClient(instance, responder);
+  const items = buildBatch(3);
+
+  const blocker = await blockPushes(databaseUrl);
+  const blockedPush = client.pushItems(items);
+  await blocker.waitForBlockedPush();
+  proxy.setFrozen(true);
+  await blocker.release();
+  const responses = await runConcurrently(300, () => instance.sendRequest('GET', '/health'));
+  expect(countOutcomes([await blockedPush, ...responses])).toEqual({ unavailable: 301 });
+
+  proxy.setFrozen(false);
+  await vi.waitUntil(async () => (await client.pushItems(items)).status === 200, WAIT_OPTIONS);
+  expect(await server.listEvents(body.id)).toHaveLength(3);
 });
 
 test('an instance stops cleanly during an outage', async () => {

@@ -2,8 +2,9 @@ import { fileURLToPath } from 'node:url';
 import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
 import { migrate } from 'drizzle-orm/mysql2/migrator';
-import { createPool, type Pool } from 'mysql2/promise';
+import { type ConnectionOptions, createConnection, createPool, type Pool } from 'mysql2/promise';
 import { StartupError } from '../config';
+import { createSocketFactory } from './databaseSocket';
 
 /** The pool or an open transaction. */
 export type QueryExecutor = MySql2Database;
@@ -74,8 +75,8 @@ export async function runTransaction<Result>(
   }
 }
 
-async function migrateDatabase(pool: Pool): Promise<void> {
-  const connection = await pool.getConnection().catch((error: unknown) => {
+async function migrateDatabase(options: ConnectionOptions): Promise<void> {
+  const connection = await createConnection(options).catch((error: unknown) => {
     throw new StartupError(
       `Cannot connect to the database that DATABASE_URL names (${getDriverError(error).code})`,
     );
@@ -99,21 +100,31 @@ async function migrateDatabase(pool: Pool): Promise<void> {
   }
 }
 
-/** Connects to an existing database and applies pending migrations under a lock. */
-export async function openDatabase(databaseUrl: string): Promise<Database> {
-  const pool = createPool({
+/**
+ * Connects to an existing database and applies pending migrations under a lock. After that, a
+ * statement fails with a transient error when the database sends nothing for `timeoutMs`.
+ */
+export async function openDatabase(databaseUrl: string, timeoutMs?: number): Promise<Database> {
+  const options: ConnectionOptions = {
     uri: databaseUrl,
-    connectionLimit: POOL_SIZE,
     keepAliveInitialDelay: KEEP_ALIVE_DELAY_MS,
     charset: 'utf8mb4_bin',
     timezone: 'Z',
+  };
+  await migrateDatabase(options);
+  const pool = createPool({
+    ...options,
+    connectionLimit: POOL_SIZE,
+    ...(timeoutMs && {
+      stream: createSocketFactory(timeoutMs),
+      connectTimeout: 0,
+      // Idle connections close before their sockets time out. mysql2 applies idleTimeout only
+      // when maxIdle is below connectionLimit.
+      idleTimeout: timeoutMs / 2,
+      maxIdle: POOL_SIZE - 1,
+      gracefulEnd: true,
+    }),
   });
-  try {
-    await migrateDatabase(pool);
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
   return drizzle({ client: pool, casing: 'snake_case' });
 }
 
