@@ -91,13 +91,17 @@ test('the region is offered once; a download that stops at 60% is incomplete and
   await expect(region).toContainText('Ready for offline use', { timeout: 90_000 });
 });
 
-test('an area past the limit is refused until a smaller one is framed', async ({
+test('an area with no tiles or past the limit is refused until another is framed', async ({
   openDevice,
   team,
 }) => {
   const page = await openDevice({ session: team.responder });
   await openAreaPicker(page);
-  await panMapTo(page, { lat: -33, lng: -56 }, 5.5);
+  await panMapTo(page, { lat: -22.9, lng: -43.2 });
+  await expect(page.getByText(/^There is no street map for this area/)).toBeVisible();
+  await expect(getButton(page, 'Download this area')).toBeDisabled();
+
+  await panMapTo(page, { lat: -34, lng: -56 }, 5.5);
   await expect(page.getByText(/^Too large to download/)).toBeVisible();
   await expect(getButton(page, 'Download this area')).toBeDisabled();
 

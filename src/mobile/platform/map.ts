@@ -96,7 +96,7 @@ export interface TilePackProgress {
 }
 
 export interface TilePackManager {
-  /** `quotaUsage` is the number of Mapbox's storage units that `bounds` touches. */
+  /** 0 if `bounds` has no tiles. `quotaUsage` counts the Mapbox storage units that it touches. */
   estimateSizeBytes(bounds: Bounds, quotaUsage: number): number;
   /**
    * Starts or resumes a download, and resolves when it is complete. It rejects after a failure or

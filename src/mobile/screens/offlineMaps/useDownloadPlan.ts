@@ -11,7 +11,7 @@ import { findQuotaViolation, getQuotaUsage, measureBounds } from '../../services
 /** A download must leave this much free, so that events can still be saved. */
 const RESERVED_DISK_BYTES = 100e6;
 
-export type DownloadObstacle = 'too_large' | 'quota_full' | 'disk_full' | 'offline';
+export type DownloadObstacle = 'too_large' | 'quota_full' | 'no_tiles' | 'disk_full' | 'offline';
 
 interface DownloadPlan {
   /** The area's extent and its estimated size. */
@@ -52,6 +52,7 @@ export function useDownloadPlan(bounds: Bounds): DownloadPlan {
   const quotaViolation = findQuotaViolation(bounds, regions);
   if (quotaViolation) return { summary: extent, obstacle: quotaViolation };
   const sizeBytes = tilePacks!.estimateSizeBytes(bounds, getQuotaUsage(bounds));
+  if (sizeBytes === 0) return { summary: extent, obstacle: 'no_tiles' };
   const summary = t('offlineMaps.estimate', { extent, size: formatSize(sizeBytes, formatter) });
   if (sizeBytes + RESERVED_DISK_BYTES > freeDiskBytes) return { summary, obstacle: 'disk_full' };
   return { summary, obstacle: isOnline ? null : 'offline' };
