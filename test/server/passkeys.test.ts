@@ -80,6 +80,35 @@ function listUsedChallenges() {
   ]);
 }
 
+describe('deactivation', () => {
+  function setActive(active: boolean) {
+    return server.services.team.updateMember(team.admin, team.responder.user.id, { active });
+  }
+
+  test('removes the passkeys, so a lost phone cannot sign in after reactivation', async () => {
+    await registerPasskey();
+    const assertion = authenticator.getAssertion((await startSignIn()).options);
+    await setActive(false);
+    await setActive(true);
+    expect((await sendAssertion(assertion)).code).toBe('invalid_passkey');
+    expect(await startSignIn()).toEqual({ method: 'code' });
+  });
+
+  test('refuses a registration whose session was checked earlier', async () => {
+    const credential = authenticator.createCredential(await getRegistrationOptions());
+    await setActive(false);
+    await expect(
+      server.services.passkeys.registerPasskey(team.responder.user, credential),
+    ).rejects.toMatchObject({ code: 'user_inactive' });
+  });
+
+  test('leaves the passkeys of colleagues', async () => {
+    await registerPasskey({}, team.colleague);
+    await setActive(false);
+    expect(await listPasskeys(team.colleague)).toHaveLength(1);
+  });
+});
+
 describe('registration', () => {
   test('requires a discoverable credential and user verification, and excludes known credentials', async () => {
     const { data } = await registerPasskey();

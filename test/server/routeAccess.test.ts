@@ -17,7 +17,7 @@ const { team } = context;
 const otherTeam = await server.createTeam();
 const suspendedTeam = await server.createTeam();
 await services.accreditation.applyDecision(suspendedTeam.body.id, 'suspend');
-await services.team.updateMember(team.admin, team.colleague.user.id, {
+const deactivatedUser = await services.team.updateMember(team.admin, team.colleague.user.id, {
   role: 'body_admin',
   active: false,
 });
@@ -53,7 +53,7 @@ const CALLERS: Record<string, CallerDefinition> = {
     refusalCode: 'forbidden',
   },
   deactivatedUser: {
-    getSession: () => team.colleague,
+    getSession: () => ({ ...team.colleague, user: deactivatedUser }),
     grantedAccess: [],
     refusalCode: 'user_inactive',
   },

@@ -48,6 +48,13 @@ export async function deletePasskey(
   return result.affectedRows > 0;
 }
 
+/** Deletes by primary key, because a range predicate takes gap locks that can deadlock. */
+export async function deleteUserPasskeys(storage: Storage, userId: string): Promise<void> {
+  for (const { id } of await listUserPasskeys(storage, userId)) {
+    await deletePasskey(storage, userId, id);
+  }
+}
+
 /** Oldest first. */
 export async function listUserPasskeys(storage: Storage, userId: string): Promise<StoredPasskey[]> {
   const rows = await storage.executor

@@ -123,7 +123,10 @@ export function createPasskeyService({ config, storage, getTime }: ServiceContex
   ): Promise<Result> {
     return storage
       .runTransaction(async transaction => {
-        await lockUser(transaction, userId);
+        // A deactivation can commit between the session check and this lock.
+        if (!(await lockUser(transaction, userId))!.active) {
+          throw new ApiError('user_inactive', 'user is deactivated');
+        }
         const result = await verifyAndStore(
           transaction,
           await listUserPasskeys(transaction, userId),

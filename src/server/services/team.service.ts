@@ -10,6 +10,7 @@ import {
   type ProfileUpdate,
   type User,
 } from '@reliefmark/domain';
+import { deleteUserPasskeys } from '../models/passkey.model';
 import { revokeUserSessions } from '../models/session.model';
 import type { Storage } from '../models/storage';
 import {
@@ -129,7 +130,11 @@ export function createTeamService(context: ServiceContext): TeamService {
         ) {
           throw new ApiError('last_body_admin', 'a body must keep one active body_admin');
         }
-        if (!user.active) await revokeUserSessions(transaction, user.id, getTime());
+        if (!user.active) {
+          // A lost phone holds both, and must stay cut off after a reactivation.
+          await revokeUserSessions(transaction, user.id, getTime());
+          await deleteUserPasskeys(transaction, user.id);
+        }
         return user;
       }),
 

@@ -94,7 +94,10 @@ export const ROUTES: Record<string, RouteDefinition> = {
   'GET /auth/passkeys': { access: 'signed_in' },
   'DELETE /auth/passkeys/:id': {
     access: 'signed_in',
-    buildInput: async (context, { user }) => ({ id: (await registerPasskey(context, user)).id }),
+    // A deactivated caller can hold no passkey, and names the admin's.
+    buildInput: async (context, { user }) => ({
+      id: (await registerPasskey(context, user?.active ? user : undefined)).id,
+    }),
   },
   'POST /auth/refresh': { access: 'signed_in' },
   'POST /auth/sign-out': { access: 'signed_in' },
