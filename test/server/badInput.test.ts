@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createSessionFor } from '../../dev/seed/accounts';
 import { buildCreate } from '../support/changeBuilders';
+import { buildAccreditationRequest } from '../support/testServer';
 import { createRouteContext, resolveRoute, type RouteInput, ROUTES } from './support/routeTable';
 import { createClientHeaders, startServerFixture } from './support/serverFixture';
 
@@ -163,6 +164,29 @@ describe('malformed input never causes a server error', () => {
       );
     },
   );
+});
+
+describe("a client's mistake is refused with its cause", () => {
+  const memberPath = `/users/${context.team.responder.user.id}`;
+
+  test.each([
+    ['active or role', 'PATCH', memberPath, { isActive: false }],
+    ['displayName or language', 'PATCH', '/users/me', { name: 'Rescue 5' }],
+    ['since is required', 'GET', '/sync/pull?checkpoint=0000', undefined],
+    ['assigned ISO 3166-1', 'POST', '/bodies', buildAccreditationRequest({ country: 'UK' })],
+  ])('%s', async (expectedCause, method, path, body) => {
+    const { status, envelope } = await server.sendRequest(method, path, { token, body });
+    expect(status).toBe(400);
+    expect(Object.values(envelope.details)).toEqual([expect.stringContaining(expectedCause)]);
+  });
+
+  test('a Content-Type other than JSON', async () => {
+    const headers = { 'Content-Type': 'text/plain' };
+    expect(await sendBytes('POST', '/sync/push', '{"items":[]}', headers)).toMatchObject({
+      status: 400,
+      message: 'Content-Type must be application/json',
+    });
+  });
 });
 
 describe('request size limits', () => {

@@ -52,6 +52,9 @@ export function parseJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES): RequestHandler
   return (request, response, next) => {
     // The parser answers an oversized request only after receiving all of it.
     if (Number(request.get('content-length')) > maxBytes) throw createBodySizeError(maxBytes);
+    if (request.is('json') === false) {
+      throw new ApiError('invalid_request', 'Content-Type must be application/json');
+    }
     parseBody(request, response, next);
   };
 }

@@ -1,3 +1,4 @@
+import { iso1A2Code } from '@rapideditor/country-coder';
 import {
   accreditationRequestSchema,
   BODY_STATUSES,
@@ -14,9 +15,20 @@ import { getIdParameter, getQueryParameters, getRequestLanguage, sendData } from
 
 const listQuerySchema = z.object({ status: z.enum(BODY_STATUSES).optional() });
 
+const submissionSchema = accreditationRequestSchema.extend({
+  country: accreditationRequestSchema.shape.country.pipe(
+    z
+      .string()
+      .refine(
+        code => iso1A2Code(code) === code,
+        'country must be an assigned ISO 3166-1 alpha-2 code',
+      ),
+  ),
+});
+
 /** Precedes the rate limit, so that an invalid submission does not count against it. */
 const validateSubmission: RequestHandler = (request, _response, next) => {
-  request.body = accreditationRequestSchema.parse(request.body);
+  request.body = submissionSchema.parse(request.body);
   next();
 };
 

@@ -23,11 +23,16 @@ const pushSchema = z.object({
   cursor: z.object({ since: timestampSchema, checkpoint: checkpointSchema }).nullish(),
 });
 
-const pullQuerySchema = z.object({
-  since: timestampSchema.optional(),
-  checkpoint: checkpointSchema.optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_PULL_LIMIT).default(MAX_PULL_LIMIT),
-});
+const pullQuerySchema = z
+  .object({
+    since: timestampSchema.optional(),
+    checkpoint: checkpointSchema.optional(),
+    limit: z.coerce.number().int().min(1).max(MAX_PULL_LIMIT).default(MAX_PULL_LIMIT),
+  })
+  .refine(({ since, checkpoint }) => since !== undefined || checkpoint === undefined, {
+    path: ['since'],
+    error: 'since is required with checkpoint',
+  });
 
 const gunzipAsync = promisify(gunzip);
 

@@ -5,6 +5,7 @@ import {
   profileUpdateSchema,
 } from '@reliefmark/domain';
 import { Router } from 'express';
+import type * as z from 'zod';
 import { parseJsonBody } from '../middleware/json.middleware';
 import {
   ALL_ROLES,
@@ -14,6 +15,17 @@ import {
 } from '../middleware/session.middleware';
 import type { Services } from '../services';
 import { getIdParameter, sendData } from './http';
+
+/** Unknown fields are ignored, so a misspelt `active` would otherwise succeed and change nothing. */
+function requireAnyField<Schema extends z.ZodObject>(schema: Schema): Schema {
+  return schema.refine(
+    update => Object.keys(update).length > 0,
+    `update must contain ${Object.keys(schema.shape).join(' or ')}`,
+  );
+}
+
+const memberPatchSchema = requireAnyField(memberUpdateSchema);
+const profilePatchSchema = requireAnyField(profileUpdateSchema);
 
 export function createUsersRouter({ sessions, team }: Services): Router {
   const router = Router();
@@ -33,13 +45,13 @@ export function createUsersRouter({ sessions, team }: Services): Router {
     requireRole(sessions, ALL_ROLES),
     parseJsonBody(),
     async (request, response) => {
-      const update = profileUpdateSchema.parse(request.body);
+      const update = profilePatchSchema.parse(request.body);
       sendData(response, { user: await team.updateProfile(getRequestSession(request), update) });
     },
   );
 
   router.patch('/users/:id', requireBodyAdmin, parseJsonBody(), async (request, response) => {
-    const update = memberUpdateSchema.parse(request.body);
+    const update = memberPatchSchema.parse(request.body);
     sendData(response, {
       user: await team.updateMember(getMemberSession(request), getIdParameter(request), update),
     });
