@@ -7,6 +7,7 @@ import {
   pressDialogButton,
   test,
 } from './support/fixtures';
+import { submitEmail } from './support/signIn';
 
 async function fillRequestForm(page: Page, name: string) {
   await getButton(page, /^Request accreditation/).click();
@@ -33,6 +34,8 @@ test('acceptance 1: a request from a fresh install is pending and shows "Awaitin
   server,
 }) => {
   const page = await openDevice();
+  await submitEmail(page, 'desk@serra.example');
+  await expect(page.getByRole('alert')).toContainText('Not registered');
   await fillRequestForm(page, 'Serra Fire Brigade');
   await getButton(page, 'Send request').click();
 
@@ -50,6 +53,7 @@ test('acceptance 1: a request from a fresh install is pending and shows "Awaitin
   ]);
   await getButton(page, 'Back to sign-in').click();
   await expect(page.getByLabel('Work email')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
 });
 
 test('after a lost response the form keeps its values, and a repeat makes no second request', async ({

@@ -51,6 +51,8 @@ test('acceptance 2: after approval the contact signs in as the body admin', asyn
   await skipOnboarding(contactPage);
   await openTab(contactPage, 'Team');
   await expect(getButton(contactPage, /\(you\)/)).toContainText('Active · Administrator');
+  await getButton(contactPage, 'Invite people').click();
+  await expect(contactPage.getByLabel('Email addresses')).toBeVisible();
 });
 
 test('acceptance 11: suspension signs a user out with a message, until reinstatement', async ({

@@ -4,7 +4,9 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { SPACING } from '../theme/theme';
 
 interface RefreshableListProps<Item>
-  extends PropsWithChildren, Pick<FlatListProps<Item>, 'data' | 'renderItem'> {
+  extends
+    PropsWithChildren,
+    Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'ListFooterComponent'> {
   emptyState: ReactNode;
   onRefresh(): Promise<unknown>;
 }

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
 });

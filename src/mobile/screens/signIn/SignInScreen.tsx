@@ -48,6 +48,12 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
   const showEmailStep = (): void => flow.showStep('email');
   useHardwareBack(useIsFocused() && flow.step !== 'email', showEmailStep);
 
+  function openAccreditationRequest(): void {
+    // Clears a "Not registered" refusal, which is wrong once the request has been sent.
+    showEmailStep();
+    navigation.navigate('AccreditationRequest');
+  }
+
   return (
     <HeroLayout
       title={t('signIn.appName')}
@@ -75,7 +81,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactN
               title={t('accreditation.title')}
               titleTone="link"
               subtitle={t('signIn.accreditationHint')}
-              onPress={() => navigation.navigate('AccreditationRequest')}
+              onPress={openAccreditationRequest}
             />
           </RowCard>
         </>

@@ -61,6 +61,19 @@ export function TeamScreen(): ReactNode {
     setSelectedFilter(null);
   }
 
+  const openInvitation = (): void => navigation.navigate('Invitation');
+
+  const firstInvitationPrompt =
+    members.length === 1 && visibleMembers.length === 1 ? (
+      <EmptyState
+        icon={UserRoundPlus}
+        title={t('team.firstInvitation.title')}
+        hint={t('team.firstInvitation.hint')}
+      >
+        <Button label={t('team.invitation.title')} onPress={openInvitation} />
+      </EmptyState>
+    ) : null;
+
   const emptyState =
     members.length === 0 ? (
       <QueryPlaceholder query={download} errorTitle={t('team.loadFailed')} />
@@ -81,7 +94,7 @@ export function TeamScreen(): ReactNode {
             icon={UserRoundPlus}
             label={hasInviteLabel ? t('team.invite') : ''}
             aria-label={t('team.invite')}
-            onPress={() => navigation.navigate('Invitation')}
+            onPress={openInvitation}
           />
           <SyncBadge placement="header" />
         </>
@@ -95,6 +108,7 @@ export function TeamScreen(): ReactNode {
           </CardSegment>
         )}
         emptyState={emptyState}
+        ListFooterComponent={firstInvitationPrompt}
         onRefresh={download.refetch}
       >
         {isOnline || needsSignIn || members.length === 0 ? (
