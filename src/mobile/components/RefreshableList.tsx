@@ -24,7 +24,7 @@ export function RefreshableList<Item extends { id: string }>({
       {...listProps}
       keyExtractor={item => item.id}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      ListEmptyComponent={<>{emptyState}</>}
+      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       refreshing={refresh.isRunning}
       onRefresh={refresh.run}
       keyboardShouldPersistTaps="handled"
@@ -36,5 +36,6 @@ export function RefreshableList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.lg },
+  emptyState: { flexGrow: 1 },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
 });
