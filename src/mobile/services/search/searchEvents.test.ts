@@ -115,6 +115,9 @@ test.each([
   '10q-8',
   '81m',
   'flood 10Q-81M',
+  'Event 10Q-81M · Flood',
+  'ref 10q81m',
+  'Can somebody please check on 10Q-81M before dark?',
 ])('the reference 10Q-81M is found by %s', text => {
   expect(getEventReference(EVENTS.flood.id)).toBe('10Q-81M');
   expect(findNames(text)).toEqual(['flood']);

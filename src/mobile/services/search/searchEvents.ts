@@ -7,6 +7,8 @@ import type { SearchIndex } from './searchIndex';
 import { findCorrections } from './typoCorrection';
 
 const REFERENCE_LENGTH = 6;
+/** A whole reference inside longer text, such as a pasted message. */
+const EMBEDDED_REFERENCE = /\b[0-9a-z]{3}[-\u2010-\u2015]?[0-9a-z]{3}\b/g;
 const MIN_REFERENCE_PREFIX_LENGTH = 2;
 /** Text with more unknown terms is not a misspelling, and each one costs a scan of all events. */
 const MAX_UNKNOWN_TERM_COUNT = 3;
@@ -64,7 +66,8 @@ function requireAny(predicates: EventPredicate[]): EventPredicate {
 
 /**
  * Finds the events that contain every term of `searchText`, or have it as their reference. When
- * there are none, it tries the start of a reference, and corrects each term that occurs nowhere.
+ * there are none, it tries each reference inside the text, then the start of a reference, and
+ * corrects each term that occurs nowhere.
  */
 export function searchEvents(
   allEvents: readonly LocalEvent[],
@@ -72,7 +75,8 @@ export function searchEvents(
   { getEntry, listWords }: SearchIndex,
   labels: SearchLabels,
 ): SearchResult {
-  const words = splitWords(normalizeSearchText(searchText));
+  const normalizedText = normalizeSearchText(searchText);
+  const words = splitWords(normalizedText);
   if (words.length === 0) {
     return { events: allEvents, matchesEvent: matchAnyEvent, terms: [], corrections: [] };
   }
@@ -108,6 +112,16 @@ export function searchEvents(
     corrections: [],
   };
   if (exactResult.events.length > 0) return exactResult;
+
+  const embeddedReferences = words.length > 1 && normalizedText.match(EMBEDDED_REFERENCE);
+  if (embeddedReferences) {
+    const references = new Set(
+      embeddedReferences.map(text => normalizeReference(splitWords(text).join(''))),
+    );
+    const matchesEvent: EventPredicate = event => references.has(getEntry(event).reference);
+    const events = allEvents.filter(matchesEvent);
+    if (events.length > 0) return { ...exactResult, events, matchesEvent };
+  }
 
   const knownWords = listWords().concat(splitWords([...labels.values()].join(' ')));
   const knownText = `${knownWords.join('\n')}\n${[...labels.values()].join('\n')}`;
