@@ -1,4 +1,10 @@
-import { EVENT_TYPES, type EventType, type Severity, SEVERITY_LEVELS } from '@reliefmark/domain';
+import {
+  EVENT_TYPES,
+  type EventType,
+  MIN_SEVERE_LEVEL,
+  type Severity,
+  SEVERITY_LEVELS,
+} from '@reliefmark/domain';
 import type { LiveView } from '../eventQuery/changeJournal';
 import {
   EMPTY_FILTER,
@@ -13,7 +19,7 @@ import type { EventTotals } from '../eventQuery/eventTotals';
 
 /** Severe or critical, not closed, and without an action. */
 export const UNATTENDED_CRITERIA: Partial<EventFilter> = {
-  severities: [4, 5],
+  severities: SEVERITY_LEVELS.filter(severity => severity >= MIN_SEVERE_LEVEL),
   statuses: UNCLOSED_STATUSES,
   hasNoAction: true,
 };
