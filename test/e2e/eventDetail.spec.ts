@@ -112,6 +112,30 @@ test('a responder closes an event and adds a marked action, and only an administ
   await expect(getVisibleText(page, 'Status changed from Closed to Open')).toBeVisible();
 });
 
+test('the second tap of a double tap on Change status does not close the event', async ({
+  openDevice,
+  server,
+  team,
+}) => {
+  const page = await openDevice({
+    session: team.responder,
+    preparePage: blankPage => blankPage.clock.install(),
+  });
+  await server.pushChanges(team.colleague, [buildCreate()]);
+  await openEventDetail(page);
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await getButton(page, 'Change status').click();
+  await getButton(page, /^Closed/).click({ force: true });
+  await page.clock.resume();
+  await getButton(page, /^In response/).click();
+
+  await expect(getHistoryEntries(page)).toHaveText([
+    /^Status changed from Open to In response/,
+    /^Event recorded/,
+  ]);
+});
+
 test('a history of 3,000 entries draws only those near the screen, and the event is shared as text', async ({
   openDevice,
   server,

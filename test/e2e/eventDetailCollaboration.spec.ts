@@ -85,7 +85,7 @@ test('acceptance 12: an event that its author deletes leaves the map and the lis
   await pressDialogButton(authorPage, 'Delete');
 
   await expect(getVisibleText(colleaguePage, 'This event is no longer here')).toBeVisible();
-  await getButton(colleaguePage, 'Back').click();
+  await getButton(colleaguePage, 'See the current events').click();
   for (const page of [authorPage, colleaguePage]) {
     await expect(getVisibleText(page, 'No events yet – tap +Add on the map')).toBeVisible();
     await openTab(page, 'Map');

@@ -1,9 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { Button } from '../Button';
-import { EmptyState, LoadingState } from '../EmptyState';
+import { LoadingState } from '../EmptyState';
+import { LoadFailureState } from '../event/LoadFailureState';
 import { MissingEventState } from '../event/MissingEventState';
 import { Screen } from '../Screen';
 
@@ -28,15 +27,7 @@ function LoadedForm<Setup>({
     <Screen title={title} leading="close">
       {setup === null && <MissingEventState />}
       {setup === undefined && !hasFailed && <LoadingState />}
-      {hasFailed && (
-        <EmptyState
-          icon={CircleAlert}
-          title={t('eventForm.loadFailed')}
-          hint={t('common.error.storage')}
-        >
-          <Button label={t('common.retry')} onPress={retryQuery} />
-        </EmptyState>
-      )}
+      {hasFailed && <LoadFailureState title={t('eventForm.loadFailed')} onRetry={retryQuery} />}
     </Screen>
   );
 }

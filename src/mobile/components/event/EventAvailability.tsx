@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapIcon from 'lucide-react-native/icons/map';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEvents } from '../../hooks/useEvents';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -14,6 +12,7 @@ import { Button } from '../Button';
 import { EmptyState, LoadingState } from '../EmptyState';
 import type { IconGlyph } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
+import { LoadFailureState } from './LoadFailureState';
 
 interface DownloadNotice {
   icon: IconGlyph;
@@ -62,20 +61,11 @@ export function NoEventsState({ icon, title }: { icon: IconGlyph; title: string 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { loadState, loadEvents } = useEvents();
-  const reload = useAsyncAction(loadEvents);
   const notice = useFirstDownloadNotice();
 
   if (loadState === 'loading') return <LoadingState />;
   if (loadState === 'failed') {
-    return (
-      <EmptyState
-        icon={TriangleAlert}
-        title={t('eventList.loadFailed.title')}
-        hint={t('eventList.loadFailed.hint')}
-      >
-        <Button label={t('common.retry')} isBusy={reload.isRunning} onPress={reload.run} />
-      </EmptyState>
-    );
+    return <LoadFailureState title={t('eventList.loadFailed.title')} onRetry={loadEvents} />;
   }
   if (notice) {
     return (

@@ -2,12 +2,14 @@ import { toTimestamp } from '@reliefmark/domain';
 import { isValid } from 'date-fns/isValid';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../components/Chip';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
 import { ControlFrame, FormField } from '../../components/FormField';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { useTheme } from '../../theme/theme';
+import { SPACING, useTheme } from '../../theme/theme';
 
 const SHORTCUT_AGES_MS = [15, 30, 60].map(minutes => minutes * 60_000);
 
@@ -26,6 +28,7 @@ export function ActionTimeField({ value, error, onChange }: ActionTimeFieldProps
   const { formatDateTime, formatTimeAgo } = useFormatter();
   const [selectedAgeMs, setSelectedAgeMs] = useState<number>();
   const nowMs = serverClock.getTime();
+  const shortcutStyle = [styles.shortcut, useIsNarrowWindow() && styles.halfWidth];
   const label = t('eventDetail.action.time');
 
   function selectTime(timeMs: number | null, ageMs?: number): void {
@@ -48,23 +51,31 @@ export function ActionTimeField({ value, error, onChange }: ActionTimeFieldProps
           />
         </ControlFrame>
       </FormField>
-      <ChipRow>
+      <View style={styles.shortcuts}>
         <Chip
           role="radio"
           label={t('eventDetail.action.now')}
           isSelected={value === null}
+          style={shortcutStyle}
           onPress={() => selectTime(null)}
         />
         {SHORTCUT_AGES_MS.map(ageMs => (
           <Chip
             key={ageMs}
+            style={shortcutStyle}
             role="radio"
             label={formatTimeAgo(toTimestamp(nowMs - ageMs))}
             isSelected={ageMs === selectedAgeMs}
             onPress={() => selectTime(serverClock.getTime() - ageMs, ageMs)}
           />
         ))}
-      </ChipRow>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  halfWidth: { flexBasis: '40%' },
+  shortcut: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

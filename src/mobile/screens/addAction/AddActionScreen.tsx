@@ -1,22 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_ACTION_TEXT_LENGTH, toTimestamp } from '@reliefmark/domain';
+import { type EventRecord, MAX_ACTION_TEXT_LENGTH, toTimestamp } from '@reliefmark/domain';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { DraftFormLoader } from '../../components/draftForm/DraftFormLoader';
 import { RestoredDraftBanner } from '../../components/draftForm/RestoredDraftBanner';
 import { SaveFooter } from '../../components/draftForm/SaveFooter';
 import { ActionPhraseChips } from '../../components/event/ActionPhraseChips';
-import { EventHeading } from '../../components/event/EventHeading';
+import { EventAddress, EventHeading } from '../../components/event/EventHeading';
 import { FormField } from '../../components/FormField';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useEvent } from '../../hooks/useEvents';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsEventMissing } from '../../hooks/useIsEventMissing';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -25,7 +28,7 @@ import {
   createActionFormSchema,
 } from '../../services/records/actionFormValues';
 import { type FormSetup, loadActionSetup } from '../../services/records/formSetup';
-import { SPACING } from '../../theme/theme';
+import { createThemedStyles, SPACING } from '../../theme/theme';
 import { ActionTimeField } from './ActionTimeField';
 
 interface ActionFormProps {
@@ -34,7 +37,28 @@ interface ActionFormProps {
   onRestart(): void;
 }
 
+/** In a narrow window it takes two lines, so that the text field stays in view. */
+function EventCard({ event }: { event: EventRecord }): ReactNode {
+  const styles = useStyles();
+  const { formatEventType } = useFormatter();
+  if (!useIsNarrowWindow())
+    return (
+      <Card>
+        <EventHeading event={event} />
+      </Card>
+    );
+  return (
+    <Card style={styles.compactCard}>
+      <AppText weight="bold" numberOfLines={1}>
+        {formatEventType(event)}
+      </AppText>
+      <EventAddress address={event.address} numberOfLines={1} />
+    </Card>
+  );
+}
+
 function ActionForm({ eventId, setup, onRestart }: ActionFormProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { recorder, serverClock } = useWorkspace();
@@ -90,11 +114,7 @@ function ActionForm({ eventId, setup, onRestart }: ActionFormProps): ReactNode {
           message={t('eventDetail.action.deletedHint')}
         />
       )}
-      {event && (
-        <Card>
-          <EventHeading event={event} />
-        </Card>
-      )}
+      {event && <EventCard event={event} />}
       {event?.status === 'closed' && (
         <Banner
           tone="info"
@@ -111,16 +131,16 @@ function ActionForm({ eventId, setup, onRestart }: ActionFormProps): ReactNode {
         value={values.text}
         onChangeText={setText}
       />
-      <ActionTimeField
-        value={values.occurredAtMs}
-        error={errors.occurredAtMs && t('eventDetail.action.timeError')}
-        onChange={timeMs => setField('occurredAtMs', timeMs)}
-      />
       <FormField label={t('eventDetail.action.phrases')}>
         <View style={styles.phrases}>
           <ActionPhraseChips chipStyle={styles.phrase} text={values.text} onChangeText={setText} />
         </View>
       </FormField>
+      <ActionTimeField
+        value={values.occurredAtMs}
+        error={errors.occurredAtMs && t('eventDetail.action.timeError')}
+        onChange={timeMs => setField('occurredAtMs', timeMs)}
+      />
     </Screen>
   );
 }
@@ -142,7 +162,14 @@ export function AddActionScreen({ route }: StackScreenProps<'AddAction'>): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ textScale }) => ({
+  compactCard: { gap: 0, paddingVertical: SPACING.sm },
   phrases: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  phrase: { flexGrow: 1, flexShrink: 1, minWidth: '45%', paddingHorizontal: SPACING.md },
-});
+  phrase: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 136 * textScale,
+    minWidth: '45%',
+    paddingHorizontal: SPACING.md,
+  },
+}));

@@ -1,39 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { canDeleteEvent, getEventReference } from '@reliefmark/domain';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button, ButtonRow } from '../../components/Button';
-import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/EmptyState';
+import { LoadFailureState } from '../../components/event/LoadFailureState';
 import { MissingEventState } from '../../components/event/MissingEventState';
 import { Screen } from '../../components/Screen';
 import { HeaderIconButton } from '../../components/ScreenHeader';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEvent } from '../../hooks/useEvents';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAccount } from '../../hooks/useSession';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { StackScreenProps } from '../../navigation/routes';
 import { EventTimeline } from './EventTimeline';
 import { StatusSheet } from './StatusSheet';
 
+const MIN_FULL_TITLE_WIDTH = 320;
+
 function UnavailableEvent(): ReactNode {
   const { t } = useTranslation();
   const { loadState, loadEvents } = useStore(useWorkspace().stores.events);
   if (loadState === 'loading') return <LoadingState />;
   if (loadState === 'loaded') return <MissingEventState />;
-  return (
-    <EmptyState
-      icon={CircleAlert}
-      title={t('eventDetail.loadFailed')}
-      hint={t('common.error.storage')}
-    >
-      <Button label={t('common.retry')} onPress={loadEvents} />
-    </EmptyState>
-  );
+  return <LoadFailureState title={t('eventDetail.loadFailed')} onRetry={loadEvents} />;
 }
 
 function EventDetail({ eventId }: { eventId: string }): ReactNode {
@@ -44,7 +39,11 @@ function EventDetail({ eventId }: { eventId: string }): ReactNode {
   const { requestConfirmation, showToast } = useFeedback();
   const event = useEvent(eventId);
   const [isStatusSheetOpen, setIsStatusSheetOpen] = useState(false);
-  const title = t('eventDetail.title', { reference: getEventReference(eventId) });
+  const reference = getEventReference(eventId);
+  // The full title would wrap at the reference's hyphen.
+  const title = useIsNarrowWindow(MIN_FULL_TITLE_WIDTH)
+    ? reference
+    : t('eventDetail.title', { reference });
 
   const deletion = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({

@@ -15,6 +15,7 @@ import { Icon, type IconGlyph } from '../../components/Icon';
 import { MiniMap } from '../../components/map/MiniMap';
 import { TextButton } from '../../components/TextButton';
 import type { LocalEvent } from '../../database/events';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTextContext } from '../../hooks/useTextContext';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -34,9 +35,10 @@ function FactTile({
 }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View accessible style={styles.tile}>
-      <Icon glyph={icon} color={colors.text.secondary} />
+      {!isNarrow && <Icon glyph={icon} color={colors.text.secondary} />}
       <View style={styles.tileText}>
         <AppText variant="caption" tone="secondary">
           {label}
@@ -55,6 +57,12 @@ export function EventFacts({ event, onShare }: { event: LocalEvent; onShare(): v
   const { t, formatter, getMemberName } = textContext;
   const createdTime = formatter.formatDateTime(event.createdAt);
   const updatedTime = formatter.formatDateTime(event.updatedAt);
+  const facts = [
+    [Users, t('eventDetail.homeless'), formatter.formatNumber(event.homelessCount)],
+    [TriangleAlert, t('event.field.severity'), formatter.formatSeverity(event.severity)],
+    [Footprints, t('eventDetail.access'), formatter.formatAccess(event.accessCondition)],
+    [House, t('eventDetail.occupancy'), formatter.formatOccupancy(event.occupancyType)],
+  ] as const;
 
   function showOnMap(): void {
     filter.getState().revealEvent(event);
@@ -70,26 +78,9 @@ export function EventFacts({ event, onShare }: { event: LocalEvent; onShare(): v
         </AppText>
       )}
       <View style={styles.tiles}>
-        <FactTile
-          icon={Users}
-          label={t('eventDetail.homeless')}
-          value={formatter.formatNumber(event.homelessCount)}
-        />
-        <FactTile
-          icon={TriangleAlert}
-          label={t('event.field.severity')}
-          value={formatter.formatSeverity(event.severity)}
-        />
-        <FactTile
-          icon={Footprints}
-          label={t('eventDetail.access')}
-          value={formatter.formatAccess(event.accessCondition)}
-        />
-        <FactTile
-          icon={House}
-          label={t('eventDetail.occupancy')}
-          value={formatter.formatOccupancy(event.occupancyType)}
-        />
+        {facts.map(([icon, label, value]) => (
+          <FactTile key={label} icon={icon} label={label} value={value} />
+        ))}
       </View>
       {event.notes ? <AppText selectable>{event.notes}</AppText> : null}
       <View style={styles.map}>
@@ -128,7 +119,7 @@ const useStyles = createThemedStyles(({ colors, textScale }) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140 * textScale,
+    flexBasis: 120 * textScale,
     minWidth: '40%',
     flexDirection: 'row',
     alignItems: 'center',

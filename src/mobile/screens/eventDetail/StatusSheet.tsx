@@ -2,8 +2,8 @@ import { type EventRecord, type EventStatus, getAllowedStatuses } from '@reliefm
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EVENT_STATUS_ICONS } from '../../components/event/eventIcons';
 import { ListRow } from '../../components/ListRow';
 import { ModalSheet } from '../../components/ModalSheet';
@@ -33,7 +33,7 @@ export function StatusSheet({
 
   return (
     <ModalSheet title={t('eventDetail.changeStatus')} onClose={onClose}>
-      <View>
+      <DoubleTapGuard>
         {statuses.length === 0 && (
           <Banner
             tone="info"
@@ -51,7 +51,7 @@ export function StatusSheet({
             onPress={() => statusChange.run(status)}
           />
         ))}
-      </View>
+      </DoubleTapGuard>
     </ModalSheet>
   );
 }

@@ -3,7 +3,7 @@ import { type Coordinates, type EventRecord, getDistanceM } from '@reliefmark/do
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
@@ -12,14 +12,13 @@ import { IconButton } from '../../components/IconButton';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { StackScreenProps } from '../../navigation/routes';
 import { findNearbyEvents, NEARBY_RADIUS_M } from '../../services/records/nearbyEvents';
-import { createThemedStyles, SIZE, SPACING, useTheme } from '../../theme/theme';
+import { createThemedStyles, SIZE, SPACING } from '../../theme/theme';
 
 const MAX_ROW_COUNT = 3;
-/** At a text scale of 1. In a narrower window the avatar gives its width to the text. */
-const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 /** Scans all events once for each position; a later commit costs only its own events. */
 function useNearbyEvents({ lat, lng }: Coordinates): EventRecord[] {
@@ -43,8 +42,7 @@ function useNearbyEvents({ lat, lng }: Coordinates): EventRecord[] {
 function NearbyEventRow({ event, center }: { event: EventRecord; center: Coordinates }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { textScale } = useTheme();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const navigation = useNavigation<StackScreenProps<'EventForm'>['navigation']>();
   const { formatDistance, formatEventType, formatTimeAgo } = useFormatter();
   const eventId = event.id;
@@ -54,7 +52,7 @@ function NearbyEventRow({ event, center }: { event: EventRecord; center: Coordin
         style={styles.summary}
         onPress={() => navigation.navigate('EventDetail', { eventId })}
       >
-        {width / textScale >= MIN_AVATAR_WINDOW_WIDTH && <EventAvatar event={event} />}
+        {!isNarrow && <EventAvatar event={event} />}
         <View style={styles.text}>
           <AppText variant="secondary" weight="bold" numberOfLines={2}>
             {formatEventType(event)} · {formatDistance(getDistanceM(center, event))}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { diffMergeGroups, type EventRecord, getEventFields } from '@reliefmark/domain';
+import { type EventRecord, getEventFields } from '@reliefmark/domain';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { StackScreenProps } from '../../navigation/routes';
-import type { EventFormOutput } from '../../services/records/eventFormValues';
+import { type EventFormOutput, getEditPayload } from '../../services/records/eventFormValues';
 import type { EventFormSetup } from '../../services/records/formSetup';
 
 /** Returns the form's submit handler. With `isDeleted`, an edit is saved as a new event. */
@@ -29,7 +29,7 @@ export function useEventSave(
   }
 
   async function saveEdit(original: EventRecord, output: EventFormOutput): Promise<void> {
-    const payload = diffMergeGroups(getEventFields(original), output);
+    const payload = getEditPayload(getEventFields(original), output);
     const hasChanges = Object.keys(payload).length > 0;
     const isRetry =
       !hasChanges && stores.events.getState().eventsById.get(recordId)?.syncState === 'failed';

@@ -24,4 +24,8 @@ describe('action form values', () => {
   ])('appends a phrase to %j', (text, expected) => {
     expect(appendPhrase(text, 'Road cleared')).toBe(expected);
   });
+
+  it('appends a phrase once after a double tap', () => {
+    expect(appendPhrase(appendPhrase('', 'Road cleared'), 'Road cleared')).toBe('Road cleared.');
+  });
 });

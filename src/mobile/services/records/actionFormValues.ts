@@ -22,9 +22,10 @@ export function createActionFormSchema(
   });
 }
 
-/** Adds `phrase` to `text` as a sentence of its own. */
+/** Adds `phrase` to `text` as a sentence of its own, unless a double tap has just added it. */
 export function appendPhrase(text: string, phrase: string): string {
   const start = text.trimEnd();
   if (start === '') return `${phrase}.`;
+  if (start.endsWith(`${phrase}.`)) return text;
   return `${start}${/[.!?…,;:]$/.test(start) ? '' : '.'} ${phrase}.`;
 }

@@ -5,6 +5,7 @@ import {
   EMPTY_EVENT_FORM,
   eventFormSchema,
   getChangedValues,
+  getEditPayload,
   hasUserInput,
   stepHomelessCount,
 } from './eventFormValues';
@@ -61,6 +62,13 @@ describe('eventFormSchema', () => {
     const { firstActionText, ...payload } = parseValues(overrides).data;
     expect(eventCreatePayloadSchema.parse(payload)).toEqual(payload);
     expect(listInvalidFields({ ...overrides, [name]: `${overrides[name]}x` })).toEqual([name]);
+  });
+
+  it('removes stray whitespace from the address and the kind of event, which is not an edit', () => {
+    const pastedLines = { type: 'other', typeOther: '  Gas   leak ', address: ' Bridge\t\u00a02 ' };
+    const output = parseValues(pastedLines).data;
+    expect(output).toMatchObject({ typeOther: 'Gas leak', address: 'Bridge 2' });
+    expect(getEditPayload({ ...output, ...pastedLines }, output)).toEqual({});
   });
 
   it('requires text for type other, and drops that text for another type', () => {

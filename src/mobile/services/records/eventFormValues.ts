@@ -1,6 +1,7 @@
 import {
   actionTextSchema,
   createRequiredTextSchema,
+  diffMergeGroups,
   type EventFields,
   eventFieldSchemas,
   type GeocodedAddress,
@@ -73,6 +74,14 @@ export function getAddressSuggestion({
   return hasSameCoordinates(location, geocodedAddress) ? geocodedAddress : null;
 }
 
+/** Trims the single-line fields and collapses each whitespace run in them to one space. */
+function normalizeLines<Fields extends EventFields>(fields: Fields): Fields {
+  const [address, typeOther] = [fields.address, fields.typeOther].map(
+    text => text && text.trim().replace(/\s+/g, ' '),
+  );
+  return { ...fields, address, typeOther };
+}
+
 const { lat, lng, locationSource, gpsAccuracyM, ...detailSchemas } = eventFieldSchemas;
 
 /** Converts the form's text to field values, and applies the domain's rule to each. */
@@ -93,7 +102,17 @@ export const eventFormSchema: z.ZodType<EventFormOutput, EventFormValues> = z
     }),
   )
   // The form supplies every optional field, so none is undefined.
-  .transform(({ location, ...fields }) => ({ ...location, ...fields }) as EventFormOutput);
+  .transform(({ location, ...fields }) =>
+    normalizeLines({ ...location, ...fields } as EventFormOutput),
+  );
+
+/** The merge groups that the user changed. Normalised whitespace alone is not a change. */
+export function getEditPayload(
+  original: EventFields,
+  output: EventFormOutput,
+): Partial<EventFields> {
+  return diffMergeGroups(normalizeLines(original), output);
+}
 
 /** The values that differ from `initial`. `typeOther` brings its `type`, as in a merge group. */
 export function getChangedValues(

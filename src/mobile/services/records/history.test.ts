@@ -61,6 +61,35 @@ describe('buildHistory', () => {
     ]);
   });
 
+  it.each([
+    ['Roof unsafe. ', 'Roof unsafe.\nNeeds insulin. ', 'Added to the notes: “Needs insulin.”'],
+    ['Roof unsafe', 'Roof unsafe, dog inside', 'Added to the notes: “dog inside”'],
+    ['Water at 1', 'Water at 1.5', 'Notes changed from “Water at 1” to “Water at 1.5”'],
+    ['Roof unsafe now', 'Roof unsafe', 'Notes changed from “Roof unsafe now” to “Roof unsafe”'],
+    [
+      'Enter by the yard. The water is 1 m high in all four houses.',
+      'Enter by the yard. The water is 2 m high in all four houses.',
+      'Notes changed from “…yard. The water is 1 m high in all…” to “…yard. The water is 2 m high in all…”',
+    ],
+  ])('quotes only what differs between the notes %j and %j', (before, after, expected) => {
+    const entries = listEntries(
+      buildUpdateRow(1, { notes: before }),
+      buildUpdateRow(2, { notes: after }),
+    );
+    expect(describeEntries(entries)[0]).toBe(expected);
+  });
+
+  it('keeps a rejected action in the timeline, marked as failed', () => {
+    const rejected = buildActionRow(2, 'Rejected', { state: 'rejected', serverUpdatedAt: null });
+    expect(
+      listEntries(buildActionRow(1, 'Earlier'), buildActionRow(3, 'Later'), rejected),
+    ).toMatchObject([
+      { text: 'Later' },
+      { text: 'Rejected', syncState: 'failed' },
+      { text: 'Earlier' },
+    ]);
+  });
+
   it('marks a value that lost a conflict, but not one that was knowingly corrected', () => {
     const entries = listEntries(
       buildUpdateRow(1, { homelessCount: 9 }, { serverUpdatedAt: getTimestamp(30) }),

@@ -1,4 +1,5 @@
 import {
+  type ActionEntry,
   type AuthoredChange,
   compareStrings,
   type EventState,
@@ -53,6 +54,8 @@ export interface HistoryEntry {
   isAfterClosing?: boolean;
 }
 
+type SortableEntry = HistoryEntry & { sortTime: string };
+
 /** A primitive that is equal for two states exactly when the user sees the same value. */
 export function getFieldValue(state: EventState, field: HistoryField): string | number | null {
   if (field === 'type') return `${state.type} ${state.typeOther}`;
@@ -88,11 +91,35 @@ function areConcurrent(earlier: AuthoredChange, later: AuthoredChange): boolean 
   );
 }
 
+/** A backdated action is shown and sorted at its `occurredAt`. */
+function getActionDetails(
+  { text, occurredAt }: Pick<ActionEntry, 'text' | 'occurredAt'>,
+  loggedAt: string,
+): Pick<SortableEntry, 'kind'> & Partial<SortableEntry> {
+  const isBackdated = Date.parse(loggedAt) - Date.parse(occurredAt) >= MIN_BACKDATING_MS;
+  return {
+    kind: 'action',
+    text,
+    ...(isBackdated && { time: occurredAt, sortTime: occurredAt, loggedAt }),
+  };
+}
+
+/** The fold omits an action that the server rejected, but its author must still see it. */
+function listRejectedActions(rows: readonly StoredChange[]): SortableEntry[] {
+  return rows.flatMap(({ change, state }): SortableEntry[] => {
+    if (state !== 'rejected' || change.entity !== 'action') return [];
+    const { id, authorId, payload } = change;
+    const time = getDisplayTime(change);
+    const details = getActionDetails(payload, time);
+    return [{ id, authorId, time, sortTime: time, syncState: 'failed', edits: [], ...details }];
+  });
+}
+
 /** The timeline of one event's `rows`, newest first. */
 export function buildHistory(rows: readonly StoredChange[]): HistoryEntry[] {
   const syncStateById = new Map(rows.map(row => [row.change.id, getSyncState(row)]));
   const latestEdits = new Map<HistoryField, { edit: FieldEdit; change: AuthoredChange }>();
-  const entries: (HistoryEntry & { sortTime: string })[] = [];
+  const entries = listRejectedActions(rows);
   let before: EventState;
   let sortTime = '';
 
@@ -115,13 +142,9 @@ export function buildHistory(rows: readonly StoredChange[]): HistoryEntry[] {
     const entry = { id, authorId, time, sortTime, syncState: syncStateById.get(id)!, edits: [] };
 
     if (change.entity === 'action') {
-      const { text, occurredAt } = change.payload;
-      const isBackdated = Date.parse(time) - Date.parse(occurredAt) >= MIN_BACKDATING_MS;
       entries.push({
         ...entry,
-        ...(isBackdated && { time: occurredAt, sortTime: occurredAt, loggedAt: time }),
-        kind: 'action',
-        text,
+        ...getActionDetails(change.payload, time),
         isAfterClosing: state.status === 'closed',
       });
     } else if (change.op === 'create') {

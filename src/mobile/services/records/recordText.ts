@@ -15,6 +15,7 @@ import {
   type HistoryField,
 } from './history';
 import type { EventLocation } from './placement';
+import { elideCommonText, findAppendedText } from './textDifference';
 
 /** Keeps the text short enough for a chat message. */
 const MAX_SHARED_ACTIONS = 10;
@@ -62,12 +63,28 @@ function getFieldLabel(field: HistoryField, t: TFunction): string {
   return field === 'location' ? t('eventDetail.location') : t(`event.field.${field}`);
 }
 
+/** Quotes only the part that differs, since two full copies of long notes hide the change. */
+function describeNotesEdit(before: string, after: string, t: TFunction): string {
+  const text = findAppendedText(before, after);
+  if (text) return t('eventDetail.history.appended', { text });
+  const [from, to] = elideCommonText(before, after).map(excerpt => `“${excerpt}”`);
+  return t('eventDetail.history.changed', { field: t('event.field.notes'), from, to });
+}
+
 /** `Homeless people changed from 9 to 14` */
 export function describeEdit(
   { field, before, after, isIgnored }: FieldEdit,
   context: TextContext,
 ): string {
   const { t, formatter } = context;
+  if (
+    field === 'notes' &&
+    before.notes &&
+    after.notes &&
+    before.notes.trim() !== after.notes.trim()
+  ) {
+    return describeNotesEdit(before.notes, after.notes, t);
+  }
   const [from, to] = [before, after].map(state => {
     const text = formatField(state, field, context);
     return text && (field === 'address' || field === 'notes') ? `“${text}”` : text;
