@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SIZE, SPACING, useTheme } from '../theme/theme';
+import { MAX_ICON_TEXT_SCALE, RADIUS, SIZE, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { Touchable } from './Touchable';
@@ -28,11 +28,12 @@ export function Banner({
   onPress,
   children,
 }: BannerProps): ReactNode {
-  const { fill, label, edge } = useTheme().colors.banner[tone];
+  const { colors, textScale } = useTheme();
+  const { fill, label, edge } = colors.banner[tone];
   const style = [styles.banner, { backgroundColor: fill, borderLeftColor: edge }];
   const content = (
     <>
-      <Icon glyph={icon} color={label} size={22} />
+      {textScale <= MAX_ICON_TEXT_SCALE && <Icon glyph={icon} color={label} size={22} />}
       <View style={styles.text}>
         <AppText variant="secondary" weight="bold" color={label}>
           {title}

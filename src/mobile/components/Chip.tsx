@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary.fill, backgroundColor: colors.primary.fill },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

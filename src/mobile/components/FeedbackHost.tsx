@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Modal, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '../hooks/useRuntime';
@@ -10,19 +10,24 @@ import type { FeedbackState } from '../stores/feedbackStore';
 import { createThemedStyles, RADIUS, SHADOW, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
 
-/** Below the header and the map's chips, where neither the keyboard nor a thumb covers it. */
-const TOAST_TOP_OFFSET = 80;
+/** Above a form's footer, and above the tab bar with the map's +Add button. */
+const TOAST_BOTTOM_OFFSET = 168;
 
 function Toast({ message, tone }: NonNullable<FeedbackState['toast']>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { fill, label } = tone === 'error' ? colors.danger : colors.toast;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    // The keyboard would hide the failure.
+    if (tone === 'error') Keyboard.dismiss();
+  }, [message, tone]);
   return (
-    <View style={[styles.toastContainer, { top: insets.top + TOAST_TOP_OFFSET }]}>
+    <View style={[styles.toastContainer, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
       <View
         role={tone === 'error' ? 'alert' : 'status'}
         style={[styles.toast, { backgroundColor: fill }]}
@@ -55,28 +60,30 @@ function ConfirmationDialog({
       onRequestClose={() => resolve(false)}
     >
       <View style={styles.scrim}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.dialogContent}>
-          <AppText role="heading" variant="header">
-            {title}
-          </AppText>
-          <AppText tone="label" style={styles.dialogMessage}>
-            {message}
-          </AppText>
-          <ButtonRow>
-            <Button
-              isFlexible
-              variant="outline"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => resolve(false)}
-            />
-            <Button
-              isFlexible
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => resolve(true)}
-            />
-          </ButtonRow>
-        </ScrollView>
+        <View style={styles.dialog}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.dialogText}>
+            <AppText role="heading" variant="header" maxScale={1.5}>
+              {title}
+            </AppText>
+            <AppText tone="label">{message}</AppText>
+          </ScrollView>
+          <DoubleTapGuard key={title}>
+            <ButtonRow>
+              <Button
+                isFlexible
+                variant="outline"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => resolve(false)}
+              />
+              <Button
+                isFlexible
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                onPress={() => resolve(true)}
+              />
+            </ButtonRow>
+          </DoubleTapGuard>
+        </View>
       </View>
     </Modal>
   );
@@ -133,13 +140,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    gap: SPACING.xl,
+    padding: SPACING.xl,
     width: '100%',
     maxWidth: 420,
     maxHeight: '88%',
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.card,
   },
-  dialogContent: { gap: SPACING.sm, padding: SPACING.xl },
-  dialogMessage: { marginBottom: SPACING.md },
+  dialogText: { gap: SPACING.sm },
 }));

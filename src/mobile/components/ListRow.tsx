@@ -2,14 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorPair } from '../theme/palette';
-import { SIZE, SPACING, useTheme } from '../theme/theme';
+import { MAX_ICON_TEXT_SCALE, SIZE, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Touchable, type TouchableProps } from './Touchable';
-
-/** Above this text scale the decorative icon gives its width to the text. */
-const MAX_ICON_TEXT_SCALE = 1.5;
 
 interface ListRowProps extends PropsWithChildren, Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -37,10 +34,11 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const { colors, textScale } = useTheme();
+  const hasIcons = textScale <= MAX_ICON_TEXT_SCALE;
   const style = [styles.row, isTopAligned && styles.topAlignedRow];
   const content = (
     <>
-      {icon && textScale <= MAX_ICON_TEXT_SCALE && <IconCircle icon={icon} colors={iconColors} />}
+      {icon && hasIcons && <IconCircle icon={icon} colors={iconColors} />}
       <View style={styles.text}>
         <AppText weight="bold" tone={titleTone}>
           {title}
@@ -52,7 +50,8 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon glyph={ChevronRight} color={colors.text.secondary} />)}
+      {trailing ??
+        (onPress && hasIcons && <Icon glyph={ChevronRight} color={colors.text.secondary} />)}
     </>
   );
   return onPress ? (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ColorPair } from '../theme/palette';
 import { createThemedStyles, RADIUS, SIZE, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -35,13 +36,15 @@ export function HeaderIconButton(props: HeaderButtonProps): ReactNode {
 export function HeaderPillButton({
   icon,
   label,
+  colors,
   style,
   ...touchableProps
-}: HeaderButtonProps): ReactNode {
+}: HeaderButtonProps & { colors?: ColorPair }): ReactNode {
   const styles = useStyles();
-  const color = useTheme().colors.headerButton.label;
+  const theme = useTheme();
+  const { fill, label: color } = colors ?? theme.colors.headerButton;
   return (
-    <Touchable {...touchableProps} style={[styles.pill, style]}>
+    <Touchable {...touchableProps} style={[styles.pill, { backgroundColor: fill }, style]}>
       <Icon glyph={icon} color={color} />
       {label ? (
         <AppText variant="secondary" weight="bold" color={color} maxScale={MAX_BAR_TEXT_SCALE}>
@@ -127,6 +130,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md + 2,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.headerButton.fill,
   },
 }));

@@ -77,13 +77,14 @@ export function SyncBadge({ placement }: { placement: 'map' | 'header' }): React
     onPress: () => navigation.navigate('SyncQueue'),
   };
 
-  if (placement === 'header') {
-    const unsentCount = status.pendingCount + status.failedCount;
+  const isInHeader = placement === 'header';
+  if (isInHeader && tone !== 'failed') {
     return (
       <HeaderPillButton
         {...buttonProps}
         icon={icon}
-        label={unsentCount > 0 ? formatNumber(unsentCount) : ''}
+        colors={tone === 'failed' ? colors.danger : undefined}
+        label={status.pendingCount > 0 ? formatNumber(status.pendingCount) : ''}
       />
     );
   }
@@ -98,7 +99,7 @@ export function SyncBadge({ placement }: { placement: 'map' | 'header' }): React
     <Touchable {...buttonProps} style={[styles.badge, { backgroundColor: fill }]}>
       <Icon glyph={icon} color={color} />
       <AppText weight="bold" color={color} maxScale={MAX_BAR_TEXT_SCALE} numberOfLines={1}>
-        {label}
+        {isInHeader ? formatNumber(status.failedCount) : label}
       </AppText>
     </Touchable>
   );

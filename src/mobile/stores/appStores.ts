@@ -24,8 +24,11 @@ export interface WorkspaceStores {
 
 export function createAppStores({ adapters, sessions }: Runtime): AppStores {
   const feedback = createFeedbackStore(adapters);
-  // A question from a screen that a sign-out has unmounted no longer applies.
-  sessions.state.subscribe(() => feedback.getState().dialog?.resolve(false));
+  // Feedback from a screen that a sign-out has unmounted no longer applies.
+  sessions.state.subscribe(() => {
+    feedback.getState().dialog?.resolve(false);
+    feedback.setState({ toast: null });
+  });
   return {
     feedback,
     location: createLocationStore(adapters),

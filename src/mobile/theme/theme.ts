@@ -10,6 +10,9 @@ export const SHADOW = {
   floating: '0 0 0 1px rgba(148, 163, 184, 0.35), 0 2px 8px rgba(15, 23, 42, 0.25)',
 } as const;
 
+/** Above this text scale a decorative icon gives its width to the text. */
+export const MAX_ICON_TEXT_SCALE = 1.5;
+
 /** Font size and line height at a text scale of 1. */
 const TYPE_SCALE = {
   caption: [12, 16],
