@@ -1,4 +1,4 @@
-import type { Session } from '@reliefmark/domain';
+import { compareStrings, type Session } from '@reliefmark/domain';
 import { queryChanges } from '../../src/mobile/database/changes';
 import { listEventsAfter } from '../../src/mobile/database/events';
 import type { CoreAdapters, SettingsStorage } from '../../src/mobile/platform/adapters';
@@ -141,7 +141,12 @@ export function createTestDevice({
     signOut: () => app.sessions.signOut(),
     runCycle: () => getWorkspace().sync.requestCycle(),
     listOutboxItems: () => getWorkspace().sync.listOutboxItems(),
-    listEvents: () => getWorkspace().database.read(executor => listEventsAfter(executor, '', -1)),
+    async listEvents() {
+      const { events } = await getWorkspace().database.read(executor =>
+        listEventsAfter(executor, 0, -1),
+      );
+      return events.sort((first, second) => compareStrings(first.id, second.id));
+    },
     listChanges: () =>
       getWorkspace().database.read(executor => queryChanges(executor, '1 ORDER BY sequence')),
     listRequests: (path: string) => requests.filter(request => request.url.includes(path)),

@@ -17,6 +17,8 @@ async function openDatabase(fileName: string): Promise<Database> {
   const pool = await poolPromise;
   await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
   const database = new pool.OpfsSAHPoolDb(`/${fileName}`);
+  // Each file access can be a call to the browser process, so few large ones are much faster.
+  database.exec('PRAGMA page_size = 65536; PRAGMA locking_mode = EXCLUSIVE');
   databasesByFileName.set(fileName, database);
   return database;
 }

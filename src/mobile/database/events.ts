@@ -122,15 +122,17 @@ export async function invalidateStaleProjection(transaction: Transaction): Promi
   await writeMetadata(transaction, { projectionVersion: PROJECTION_VERSION });
 }
 
-/** A page of the projection in id order. Pass the empty string for the first page. */
+/**
+ * A page of the projection in file order, which needs no seek. Pass 0 for the first page.
+ * `nextRowId` continues after a full page.
+ */
 export async function listEventsAfter(
   executor: SqlExecutor,
-  afterId: string,
+  afterRowId: number,
   limit: number,
-): Promise<LocalEvent[]> {
-  const rows = await executor.execute<{ content: string }>(
-    `SELECT content FROM events WHERE id > coalesce(?, '') ORDER BY id LIMIT ${limit}`,
-    [afterId],
+): Promise<{ events: LocalEvent[]; nextRowId?: number }> {
+  const rows = await executor.execute<{ rowId: number; content: string }>(
+    `SELECT rowid AS rowId, content FROM events WHERE rowid > ${afterRowId} ORDER BY rowid LIMIT ${limit}`,
   );
-  return rows.map(row => JSON.parse(row.content));
+  return { events: rows.map(row => JSON.parse(row.content)), nextRowId: rows[limit - 1]?.rowId };
 }

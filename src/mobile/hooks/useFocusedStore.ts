@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -7,10 +7,17 @@ export function useFocusedStore<State, Selection>(
   store: StoreApi<State>,
   selectState: (state: State) => Selection,
 ): Selection {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  // `useIsFocused` would render the screen that is being left, during the transition.
   const subscribe = useCallback(
-    (onChange: () => void) => (isFocused ? store.subscribe(onChange) : () => {}),
-    [isFocused, store],
+    (onChange: () => void) => {
+      const subscriptions = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+      ];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+    [navigation, store],
   );
   return useSyncExternalStore(subscribe, () => selectState(store.getState()));
 }

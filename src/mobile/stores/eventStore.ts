@@ -42,11 +42,11 @@ export function createEventStore(database: DeviceDatabase): EventStore {
   }
 
   /** Applies the page inside the read, so that a later commit cannot be overwritten by it. */
-  function loadPage(afterId: string): Promise<string | undefined> {
+  function loadPage(afterRowId: number): Promise<number | undefined> {
     return database.read(async executor => {
-      const events = await listEventsAfter(executor, afterId, LOAD_PAGE_SIZE);
+      const { events, nextRowId } = await listEventsAfter(executor, afterRowId, LOAD_PAGE_SIZE);
       for (const event of events) index.setEvent(event.id, event);
-      return events[LOAD_PAGE_SIZE - 1]?.id;
+      return nextRowId;
     });
   }
 
@@ -57,8 +57,8 @@ export function createEventStore(database: DeviceDatabase): EventStore {
     updates: new Map(),
     async loadEvents() {
       try {
-        let afterId: string | undefined = '';
-        while (afterId !== undefined) afterId = await loadPage(afterId);
+        let afterRowId: number | undefined = 0;
+        while (afterRowId !== undefined) afterRowId = await loadPage(afterRowId);
         set({ loadState: 'loaded', updates: new Map() });
         // Sorts the events before the list is first opened.
         setTimeout(index.newestFirst.listEvents, INDEXING_DELAY_MS);

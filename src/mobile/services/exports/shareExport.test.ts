@@ -126,7 +126,7 @@ test.each(SQL_DRIVER_CASES)(
       createStoredChange({ ...change, authorId: 'user-1', serverUpdatedAt: null }, state),
     );
     await database.write(transaction => writeChanges(transaction, rows));
-    const events = await database.read(executor => listEventsAfter(executor, '', 10));
+    const { events } = await database.read(executor => listEventsAfter(executor, 0, 10));
 
     const file = await runExport(
       'actionsCsv',
