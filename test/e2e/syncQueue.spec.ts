@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { buildCreate, buildUpdate } from '../support/changeBuilders';
-import { fillRequiredFields, getSeverityOption, saveEvent } from './support/eventForm';
+import {
+  fillRequiredFields,
+  getSeverityOption,
+  getVisibleText,
+  saveEvent,
+} from './support/eventForm';
 import {
   expect,
   expectNoAxeViolations,
@@ -49,6 +54,7 @@ test('a server failure shows the attempt and the next try, and "Sync now" sends 
   await recordEvent(page);
   await getSyncBadge(page).click();
   await expect(page.getByText('New event · Flood')).toBeVisible();
+  await expect(getVisibleText(page, '−34.85100, −56.19640')).toBeVisible();
   await expect(page.getByText(/\d attempts? · next try \d\d:\d\d/)).toBeVisible();
   await expect(page.getByText('The server had a problem.')).toBeVisible();
 
@@ -57,6 +63,33 @@ test('a server failure shows the attempt and the next try, and "Sync now" sends 
   await expect(page.getByText('Everything is sent')).toBeVisible();
   expect(await server.listEvents(team.body.id)).toHaveLength(1);
   await expectNoAxeViolations(page);
+});
+
+test('a first download is shown before its first page arrives', async ({ openDevice, team }) => {
+  const page = await openDevice({
+    session: team.responder,
+    controls: { serverFailure: 'no_response' },
+  });
+  await getSyncBadge(page).click();
+  const progressBar = page.getByRole('progressbar', { name: /^Downloading/ });
+  await expect(progressBar).toBeVisible();
+
+  await setControls(page, { serverFailure: 'none' });
+  await expect(progressBar).toBeHidden();
+  await expect(page.getByText('Never')).toBeHidden();
+});
+
+test('with a revoked token the queue offers sign-in instead of "Sync now"', async ({
+  openDevice,
+  server,
+  team,
+}) => {
+  await server.sendRequest('POST', '/auth/sign-out', { token: team.responder.token });
+  const page = await openDevice({ session: team.responder });
+  await getSyncBadge(page).click();
+  await expect(page.getByRole('heading', { name: 'Sync queue' })).toBeVisible();
+  await expect(getButton(page, /^Sign in again to sync/)).toBeVisible();
+  await expect(getButton(page, 'Sync now')).toBeHidden();
 });
 
 test('a rejected event notifies, and reaches the server once it is edited', async ({
@@ -120,6 +153,7 @@ test('a reopen by a demoted admin fails with the reason, and Retry works after a
     .click();
   await getButton(page, 'Back').click();
   await setControls(page, { isAirplaneMode: false });
+  await expect(getSyncBadge(page)).toHaveCSS('background-color', 'rgb(220, 38, 38)');
   await getSyncBadge(page).click();
   await expect(page.getByText('Reopen · Storm')).toBeVisible();
   await expect(page.getByText('Only an administrator can reopen an event.')).toBeVisible();

@@ -77,14 +77,14 @@ export function SyncBadge({ placement }: { placement: 'map' | 'header' }): React
     onPress: () => navigation.navigate('SyncQueue'),
   };
 
-  const isInHeader = placement === 'header';
-  if (isInHeader && tone !== 'failed') {
+  if (placement === 'header') {
+    const itemCount = status.failedCount || status.pendingCount;
     return (
       <HeaderPillButton
         {...buttonProps}
         icon={icon}
         colors={tone === 'failed' ? colors.danger : undefined}
-        label={status.pendingCount > 0 ? formatNumber(status.pendingCount) : ''}
+        label={itemCount > 0 ? formatNumber(itemCount) : ''}
       />
     );
   }
@@ -99,7 +99,7 @@ export function SyncBadge({ placement }: { placement: 'map' | 'header' }): React
     <Touchable {...buttonProps} style={[styles.badge, { backgroundColor: fill }]}>
       <Icon glyph={icon} color={color} />
       <AppText weight="bold" color={color} maxScale={MAX_BAR_TEXT_SCALE} numberOfLines={1}>
-        {isInHeader ? formatNumber(status.failedCount) : label}
+        {label}
       </AppText>
     </Touchable>
   );

@@ -19,8 +19,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import type { OutboxEntry } from '../../services/sync/outboxEntries';
 import { SPACING } from '../../theme/theme';
-import type { OutboxEntry } from './useOutboxEntries';
 
 const ICON_BY_KIND = {
   create: MapPinPlus,
@@ -92,7 +92,7 @@ function FailedItemButtons({ entry: { change, state, event } }: { entry: OutboxE
 
 export function OutboxRow({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
-  const { formatEventType, formatShortDateTime, formatTime } = useFormatter();
+  const { formatCoordinates, formatEventType, formatShortDateTime, formatTime } = useFormatter();
   const { status } = useWorkspace().sync;
   const { change, event, state, attempts, lastError } = entry;
   const isSending = useStore(status, ({ sendingIds }) => sendingIds.has(change.id));
@@ -100,6 +100,7 @@ export function OutboxRow({ entry }: { entry: OutboxEntry }): ReactNode {
     state === 'rejected' ? null : current.nextAttemptAt,
   );
   const kind = getItemKind(change);
+  const locationText = event && (event.address ?? formatCoordinates(event));
 
   const progress = [
     t('sync.queue.savedAt', { time: formatShortDateTime(change.updatedAt) }),
@@ -114,7 +115,7 @@ export function OutboxRow({ entry }: { entry: OutboxEntry }): ReactNode {
       isTopAligned
       icon={ICON_BY_KIND[kind]}
       title={[t(`sync.kind.${kind}`), event && formatEventType(event)].filter(Boolean).join(' · ')}
-      subtitle={change.entity === 'action' ? change.payload.text : event?.address}
+      subtitle={change.entity === 'action' ? change.payload.text : locationText}
     >
       <AppText variant="secondary" tone="secondary">
         {progress.filter(Boolean).join(' · ')}

@@ -70,12 +70,13 @@ export function SyncOverview(): ReactNode {
   const { colors } = useTheme();
   const { formatNumber, formatShortDateTime } = useFormatter();
   const status = useStore(useWorkspace().sync.status);
-  const { download, lastSyncAt } = status;
+  const { download, failure, isSyncing, lastSyncAt } = status;
+  const isAwaitingFirstPage = isSyncing && !lastSyncAt && !failure;
   return (
     <View style={styles.overview}>
       <SessionExpiredBanner />
       <ConnectionBanner status={status} />
-      {download && (
+      {(download || isAwaitingFirstPage) && (
         <Banner
           tone="info"
           icon={CloudDownload}
@@ -84,7 +85,7 @@ export function SyncOverview(): ReactNode {
         >
           <ProgressBar
             label={t('sync.banner.downloadTitle')}
-            fraction={download.receivedCount / download.totalCount}
+            fraction={download ? download.receivedCount / download.totalCount : 0}
           />
         </Banner>
       )}

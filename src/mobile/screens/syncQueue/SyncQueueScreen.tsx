@@ -12,11 +12,13 @@ import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { FlashListCell } from '../../components/FlashListCell';
 import { Screen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAccount } from '../../hooks/useSession';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import type { OutboxEntry } from '../../services/sync/outboxEntries';
 import { SPACING } from '../../theme/theme';
 import { OutboxRow } from './OutboxRow';
 import { SyncOverview } from './SyncOverview';
-import { type OutboxEntry, useOutboxEntries } from './useOutboxEntries';
+import { useOutboxEntries } from './useOutboxEntries';
 
 interface QueueItem {
   section: 'failed' | 'pending';
@@ -42,6 +44,7 @@ export function SyncQueueScreen(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useWorkspace();
   const { failedCount, isOnline, isSyncing } = useStore(sync.status);
+  const { needsSignIn } = useAccount();
   const entries = useOutboxEntries();
   const items = useMemo(() => (Array.isArray(entries) ? groupEntries(entries) : []), [entries]);
   const retryAll = useAsyncAction(() => sync.retryItems());
@@ -93,7 +96,8 @@ export function SyncQueueScreen(): ReactNode {
       leading="back"
       isScrollable={false}
       footer={
-        isOnline && (
+        isOnline &&
+        !needsSignIn && (
           <Button
             icon={RefreshCw}
             label={failedCount > 0 ? t('sync.queue.retryAll') : t('sync.queue.syncNow')}
