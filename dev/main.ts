@@ -5,11 +5,11 @@ import { startServer } from '../src/server/server';
 import { ensureDemoTiles } from './demoTown/tiles';
 import { createPreviewConfig } from './viteConfig';
 import { seedDemoData } from './seed/seed';
-import { createCapturingMailer, findSignInCode } from './server/capturingMailer';
+import { createCapturingMailer } from './server/capturingMailer';
 import { DEFAULT_DATABASE_URL, ensureDatabase } from './server/databaseAdmin';
 import { createDevApp } from './server/devApp';
 import { DEV_ENVIRONMENT } from './server/environment';
-import { TEST_LOGINS } from './testLogins';
+import { findSignInCode, TEST_LOGINS } from './testLogins';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const PROXIED_PATHS = '^/(admin|auth|bodies|dev/mail|events|geo|health|sync|tiles|users)([/?]|$)';
@@ -17,6 +17,11 @@ const PROXIED_PATHS = '^/(admin|auth|bodies|dev/mail|events|geo|health|sync|tile
 async function startDevelopment(): Promise<void> {
   const previewPort = Number(process.env.PREVIEW_PORT || 5173);
   const previewUrl = `http://localhost:${previewPort}`;
+  if (!URL.canParse(previewUrl)) {
+    throw new StartupError(
+      `PREVIEW_PORT must be a port number, received ${process.env.PREVIEW_PORT}`,
+    );
+  }
   const config = loadConfig({
     ...DEV_ENVIRONMENT,
     DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL,

@@ -22,8 +22,7 @@ window.deviceControls = controls;
 const lockTimeout = setTimeout(() => {
   root.render(
     <p style={{ margin: 'auto', padding: 24, textAlign: 'center' }}>
-      The device “{deviceName}” is open in another tab. Close that tab, or choose another name with
-      ?device= in the address.
+      The device “{deviceName}” is open in another tab. Close that tab, and it starts here.
     </p>,
   );
 }, LOCK_TIMEOUT_MS);

@@ -54,15 +54,16 @@ main {
 }
 figure {
   display: flex;
-  flex: none;
   flex-direction: column;
   align-items: center;
   gap: 4px;
+  width: 410px;
+  min-width: 340px;
   margin: 0;
 }
 iframe {
   flex: 1;
-  width: 410px;
+  width: 100%;
   max-height: 864px;
   border: 10px solid #111827;
   border-radius: 32px;
@@ -155,6 +156,21 @@ button:active {
   text-align: left;
 }
 
+/* Two phones of 320 px fit beside the panel from 1024 px. */
+@media (max-width: 1139px) {
+  .page,
+  main {
+    column-gap: 8px;
+  }
+  .page {
+    padding: 8px;
+  }
+  .panel {
+    width: 312px;
+    font-size: 13px;
+  }
+}
+
 @media (max-width: 819px) {
   .page {
     flex-direction: column;
@@ -169,9 +185,9 @@ button:active {
   main {
     flex: 1;
   }
-  figure,
-  iframe {
+  figure {
     width: 100%;
+    min-width: 100%;
   }
   iframe {
     max-height: none;

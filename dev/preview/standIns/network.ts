@@ -10,10 +10,14 @@ import {
   type PushMessage,
   type PushService,
 } from '../../../src/mobile/platform/push';
-import type { Clock } from '../../../src/mobile/platform/system';
-import { type DeviceControlStore, subscribeToDeviceCommands } from '../deviceControls';
+import type { Clock, Unsubscribe } from '../../../src/mobile/platform/system';
+import {
+  type DeviceControls,
+  type DeviceControlStore,
+  subscribeToDeviceCommands,
+} from '../deviceControls';
 
-const FAILURE_RESPONSES: Record<'unavailable' | 'captive_portal', HttpResponse> = {
+const FAILURE_RESPONSES: Partial<Record<DeviceControls['serverFailure'], HttpResponse>> = {
   unavailable: {
     status: 503,
     body: JSON.stringify({
@@ -47,15 +51,21 @@ export function createNetworkMonitor(controls: DeviceControlStore): NetworkMonit
 /** The production transport, behind the airplane switch and the simulated server failures. */
 export function createControlledTransport(controls: DeviceControlStore): HttpTransport {
   const transport = createAxiosTransport();
+
+  /** Resolves when `serverFailure` is no longer `no_response`, and rejects when `signal` aborts. */
+  function waitForServer(signal: AbortSignal): Promise<void> {
+    let unsubscribe: Unsubscribe;
+    return new Promise<void>((resolve, reject) => {
+      unsubscribe = controls.subscribe(state => state.serverFailure !== 'no_response' && resolve());
+      signal.addEventListener('abort', () => reject(signal.reason));
+    }).finally(() => unsubscribe());
+  }
+
   return {
     async sendRequest(request) {
-      const { isAirplaneMode, serverFailure } = controls.getState();
-      if (isAirplaneMode) throw new Error('isAirplaneMode is true');
-      if (serverFailure === 'none') return transport.sendRequest(request);
-      if (serverFailure !== 'no_response') return FAILURE_RESPONSES[serverFailure];
-      return new Promise((_resolve, reject) =>
-        request.signal.addEventListener('abort', () => reject(request.signal.reason)),
-      );
+      if (controls.getState().isAirplaneMode) throw new Error('isAirplaneMode is true');
+      if (controls.getState().serverFailure === 'no_response') await waitForServer(request.signal);
+      return FAILURE_RESPONSES[controls.getState().serverFailure] ?? transport.sendRequest(request);
     },
   };
 }
