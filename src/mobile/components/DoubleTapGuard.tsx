@@ -1,15 +1,15 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useRuntime } from '../hooks/useRuntime';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** Ignores touches just after mounting, for controls that appear under the finger that opened them. */
-export function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
+export function DoubleTapGuard({ children, style }: ViewProps): ReactNode {
   const { clock } = useRuntime().adapters;
   const [isBlocking, setIsBlocking] = useState(true);
   useEffect(() => clock.startTimer(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS), [clock]);
-  return <View style={isBlocking && styles.blocking}>{children}</View>;
+  return <View style={[style, isBlocking && styles.blocking]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

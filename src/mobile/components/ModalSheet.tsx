@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from '../theme/theme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
 
@@ -33,28 +34,30 @@ export function ModalSheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + SPACING.xxl }]}
-      >
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
-          <View style={styles.header}>
-            <AppText role="heading" variant="header" maxScale={1.5} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      <DoubleTapGuard style={StyleSheet.absoluteFill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: insets.top + SPACING.xxl }]}
+        >
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
+            <View style={styles.header}>
+              <AppText role="heading" variant="header" maxScale={1.5} style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </DoubleTapGuard>
       <FeedbackHost />
     </Modal>
   );

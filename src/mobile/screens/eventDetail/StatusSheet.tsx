@@ -3,7 +3,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EVENT_STATUS_ICONS } from '../../components/event/eventIcons';
 import { ListRow } from '../../components/ListRow';
 import { ModalSheet } from '../../components/ModalSheet';
@@ -33,25 +32,23 @@ export function StatusSheet({
 
   return (
     <ModalSheet title={t('eventDetail.changeStatus')} onClose={onClose}>
-      <DoubleTapGuard>
-        {statuses.length === 0 && (
-          <Banner
-            tone="info"
-            title={t('eventDetail.status.closedTitle')}
-            message={t('eventDetail.status.adminOnly')}
-          />
-        )}
-        {statuses.map(status => (
-          <ListRow
-            key={status}
-            icon={status === 'open' ? RotateCcw : EVENT_STATUS_ICONS[status]}
-            iconColors={colors.status[status]}
-            title={status === 'open' ? t('eventDetail.status.reopen') : t(`event.status.${status}`)}
-            subtitle={t(`eventDetail.status.description.${status}`)}
-            onPress={() => statusChange.run(status)}
-          />
-        ))}
-      </DoubleTapGuard>
+      {statuses.length === 0 && (
+        <Banner
+          tone="info"
+          title={t('eventDetail.status.closedTitle')}
+          message={t('eventDetail.status.adminOnly')}
+        />
+      )}
+      {statuses.map(status => (
+        <ListRow
+          key={status}
+          icon={status === 'open' ? RotateCcw : EVENT_STATUS_ICONS[status]}
+          iconColors={colors.status[status]}
+          title={status === 'open' ? t('eventDetail.status.reopen') : t(`event.status.${status}`)}
+          subtitle={t(`eventDetail.status.description.${status}`)}
+          onPress={() => statusChange.run(status)}
+        />
+      ))}
     </ModalSheet>
   );
 }

@@ -10,10 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import type { LocalEvent } from '../../database/events';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findExcerpt } from '../../services/search/findExcerpt';
-import { SPACING, useTheme } from '../../theme/theme';
-
-/** Above this text scale the avatar gives its width to the text. */
-const MAX_AVATAR_TEXT_SCALE = 1.5;
+import { MAX_ICON_TEXT_SCALE, SPACING, useTheme } from '../../theme/theme';
 
 interface EventRowProps {
   event: LocalEvent;
@@ -40,7 +37,7 @@ export const EventRow = memo(function EventRow({
 
   return (
     <Touchable testID="event-row" onPress={() => onPress(event.id)} style={styles.row}>
-      {textScale <= MAX_AVATAR_TEXT_SCALE && <EventAvatar event={event} />}
+      {textScale <= MAX_ICON_TEXT_SCALE && <EventAvatar event={event} />}
       <View style={styles.content}>
         <View style={[styles.line, styles.titleLine]}>
           <AppText weight="bold" numberOfLines={2} style={styles.title}>
