@@ -5,8 +5,6 @@ export interface CapturingMailer extends Mailer {
   listMessages(recipient?: string): MailMessage[];
 }
 
-export { findSignInCode } from '../testLogins';
-
 export function createCapturingMailer(onMessage?: (message: MailMessage) => void): CapturingMailer {
   const messages: MailMessage[] = [];
   return {

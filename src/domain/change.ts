@@ -43,14 +43,14 @@ export const eventCreatePayloadSchema = z
   .strictObject(eventFieldSchemas)
   .superRefine(checkTypeOther);
 
-export const eventUpdatePayloadSchema = z
+const eventUpdatePayloadSchema = z
   .strictObject({ ...eventFieldSchemas, status: z.enum(EVENT_STATUSES) })
   .partial()
   .refine(payload => Object.keys(payload).length > 0, 'update must contain a merge group or status')
   .superRefine(checkMergeGroups)
   .superRefine(checkTypeOther);
 
-export const actionPayloadSchema = z.strictObject({
+const actionPayloadSchema = z.strictObject({
   eventId: idSchema,
   text: actionTextSchema,
   occurredAt: timestampSchema,

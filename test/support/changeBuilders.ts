@@ -5,7 +5,7 @@ import { DEMO_TOWN_CENTER } from '../../dev/demoTown/center';
 let latestTimeMs = 0;
 
 /** The current time, but strictly increasing, so that changes fold in the order they were built. */
-export function getNextTimestamp(): string {
+function getNextTimestamp(): string {
   latestTimeMs = Math.max(Date.now(), latestTimeMs + 1);
   return new Date(latestTimeMs).toISOString();
 }

@@ -5,7 +5,7 @@ import type { LocalEvent } from '../../src/mobile/database/events';
 import { createEventIndex } from '../../src/mobile/services/eventQuery/eventIndex';
 import { buildEventPayload } from './changeBuilders';
 
-export const HOUR_MS = 3_600_000;
+const HOUR_MS = 3_600_000;
 export const FILTER_CONTEXT = { userId: 'user-1', nowMs: Date.parse('2027-03-16T15:00:00Z') };
 
 export function getTimestampHoursAgo(hourCount: number) {

@@ -6,11 +6,11 @@ import {
   createSessionFor,
   type SeededMember,
 } from '../../dev/seed/accounts';
-import { createCapturingMailer, findSignInCode } from '../../dev/server/capturingMailer';
+import { createCapturingMailer } from '../../dev/server/capturingMailer';
 import { DEFAULT_DATABASE_URL, dropDatabase, ensureDatabase } from '../../dev/server/databaseAdmin';
 import { createDevApp, type DevAppOptions } from '../../dev/server/devApp';
 import { DEV_ENVIRONMENT } from '../../dev/server/environment';
-import { PLATFORM_ADMIN_EMAIL } from '../../dev/testLogins';
+import { findSignInCode, PLATFORM_ADMIN_EMAIL } from '../../dev/testLogins';
 import { loadConfig } from '../../src/server/config';
 import { createLogger } from '../../src/server/logger';
 import { type ServerDependencies, startServer } from '../../src/server/server';

@@ -9,7 +9,7 @@ import {
 import { deleteGeocodeRequests } from './geocodeRequests';
 import { markEventChanged, type SqlExecutor, type Transaction } from './statements';
 
-export const MAX_PUSH_ATTEMPTS = 10;
+const MAX_PUSH_ATTEMPTS = 10;
 
 const IN_PUSH_QUEUE = "state IN ('pending', 'failed')";
 const IN_OUTBOX = "state IN ('pending', 'failed', 'rejected')";

@@ -59,7 +59,7 @@ export function getDayStartMs(timeMs: number, dayOffset = 0): number {
 }
 
 /** 7 and 30 days are whole calendar days, today included, so that daily counts add up to them. */
-export function getPeriodStartMs(period: Period, nowMs: number): number | null {
+function getPeriodStartMs(period: Period, nowMs: number): number | null {
   if (period === 'all') return null;
   if (period === 'last24Hours') return nowMs - DAY_MS;
   return getDayStartMs(nowMs, period === 'last7Days' ? -6 : -29);
