@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, DeviceEventEmitter, NativeModules } from 'react-native';
 import { createMemoryServer } from '../fakes/memoryServer';
 import { buildCreate } from '../support/changeBuilders';
@@ -60,7 +60,15 @@ async function chooseOption(label, optionLabel) {
     await act(async () => fireEvent(picker, 'select', { nativeEvent: { position } }));
   } else {
     await pressControl('combobox', label);
-    await pressControl('radio', optionLabel);
+    // A sheet ignores presses for a moment after it opens.
+    await waitFor(
+      () => {
+        const option = screen.queryByRole('radio', { name: optionLabel });
+        if (option) fireEvent.press(option);
+        expect(option === null).toBe(true);
+      },
+      { timeout: 20_000 },
+    );
   }
 }
 
