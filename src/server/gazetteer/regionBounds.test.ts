@@ -1,6 +1,7 @@
 import { borders } from '@rapideditor/country-coder';
 import { boundsSchema, getLongitudeSpan } from '@reliefmark/domain';
 import { expect, test } from 'vitest';
+import { DIVISION_ALIASES } from './divisionAliases';
 import { loadLocalityIndex } from './localities';
 import { computeRegionBounds } from './regionBounds';
 
@@ -26,6 +27,36 @@ test.each([
   expect(lat).toBeLessThan(north);
   expect(getLongitudeSpan([west, south, lng, north])).toBeLessThan(getLongitudeSpan(bounds));
   expect(getLongitudeSpan(bounds)).toBeLessThan(maxSpan);
+});
+
+test.each([
+  ['AR', 'Ciudad Autónoma de Buenos Aires', 'Buenos Aires F.D.'],
+  ['BR', 'RS', 'Rio Grande do Sul'],
+  ['BR', 'Vale do Taquari - RS', 'Rio Grande do Sul'],
+  ['BR', 'Distrito Federal', 'Federal District'],
+  ['CL', 'Región Metropolitana', 'Santiago Metropolitan'],
+  ['DE', 'Freistaat Bayern', 'Bavaria'],
+  ['ES', 'Andalucía', 'Andalusia'],
+  ['ES', 'Castilla-La Mancha', 'Castille-La Mancha'],
+  ['ES', 'Comunidad Autónoma de Castilla y León', 'Castille and León'],
+  ['ES', 'Comunitat Valenciana', 'Valencia'],
+  ['ES', 'Islas Canarias', 'Canary Islands'],
+  ['ES', 'pais vasco', 'Basque Country'],
+  ['MX', 'Ciudad de México', 'Mexico City'],
+  ['NI', 'Región Autónoma de la Costa Caribe Norte', 'North Caribbean Coast'],
+  ['PE', 'Cusco', 'Cuzco Department'],
+  ['PT', 'Região Autónoma dos Açores', 'Azores'],
+])('%s "%s" resolves to the division %s', (country, region, division) => {
+  const members = localities.listByCountry(country).filter(({ admin1 }) => admin1 === division);
+  expect(resolveBounds(country, region)).toEqual(computeRegionBounds(members, ''));
+});
+
+test('every alias belongs to a bundled division', () => {
+  const unknownDivisions = Object.entries(DIVISION_ALIASES).flatMap(([country, aliases]) => {
+    const divisions = new Set(localities.listByCountry(country).map(({ admin1 }) => admin1));
+    return Object.keys(aliases).filter(division => !divisions.has(division));
+  });
+  expect(unknownDivisions).toEqual([]);
 });
 
 test.each(['Nowhere in particular', '???', 'Province'])(

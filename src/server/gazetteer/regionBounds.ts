@@ -5,6 +5,7 @@ import {
   wrapLongitude,
 } from '@reliefmark/domain';
 import { distance as getEditDistance } from 'fastest-levenshtein';
+import { DIVISION_ALIASES } from './divisionAliases';
 import { getLongitudeScale } from './feature';
 import type { Locality } from './localities';
 import { appendToMultimap } from './multimap';
@@ -21,7 +22,7 @@ const GENERIC_WORDS = new Set(
   `the of de del do da dos das di du la le el greater gran metro metropolitan metropolitana area
   state estado province provincia region regiao regione department departamento departement depto
   county condado district distrito municipality municipio city ciudad cidade comunidad comuna
-  prefecture governorate oblast canton kanton parish division`.split(/\s+/),
+  prefecture governorate oblast canton kanton parish division autonoma`.split(/\s+/),
 );
 
 /** Lower case, without accents or punctuation. */
@@ -53,7 +54,11 @@ type AreaLevels = [NamedArea[], NamedArea[], NamedArea[]];
 
 function listNamedAreas(localities: Locality[], level: 'admin1' | 'admin2' | 'name'): NamedArea[] {
   const localitiesByName = new Map<string, Locality[]>();
-  for (const locality of localities) appendToMultimap(localitiesByName, locality[level], locality);
+  for (const locality of localities) {
+    const aliases = level === 'admin1' ? DIVISION_ALIASES[locality.country]?.[locality.admin1] : [];
+    for (const name of [locality[level], ...(aliases ?? [])])
+      appendToMultimap(localitiesByName, name, locality);
+  }
   return [...localitiesByName].map(([name, members]) => {
     const fullName = normalizeName(name);
     return { fullName, shortName: removeGenericWords(fullName), localities: members };
@@ -74,13 +79,13 @@ function findInLevels(
 function matchExactName(levels: AreaLevels, text: string): Locality[] | undefined {
   const fullName = normalizeName(text);
   const shortName = removeGenericWords(fullName);
-  if (!shortName) return undefined;
+  if (!fullName) return undefined;
   // "Washington County" names the county, but a bare "Salto" names "Salto Department".
   return (
     (fullName === shortName
       ? undefined
       : findInLevels(levels, area => area.fullName === fullName)) ??
-    findInLevels(levels, area => area.shortName === shortName)
+    (shortName ? findInLevels(levels, area => area.shortName === shortName) : undefined)
   );
 }
 
