@@ -30,6 +30,7 @@ if (IS_ANDROID) {
 } else {
   test.each([
     ['granted', 'granted'],
+    ['approximate', 'approximate'],
     ['disabled', 'disabled'],
     ['restricted', 'denied'],
   ])('authorization %s gives %s to concurrent callers', async (authorization, expected) => {

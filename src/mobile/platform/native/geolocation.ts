@@ -43,7 +43,7 @@ function createAndroidPermissionClient(): PermissionClient {
   };
 }
 
-/** iOS reports an approximate permission as `granted`; only a fix's accuracy reveals it. */
+/** With our patch the library also resolves `approximate`, which its types omit. */
 function createIosPermissionClient(): PermissionClient {
   let pendingRequest: Promise<LocationPermission> | null = null;
 

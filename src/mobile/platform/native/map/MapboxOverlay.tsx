@@ -1,5 +1,6 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { type ComponentProps, memo, type ReactNode } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { HITBOX_SIZE, type MapLayer, type MapOverlay, type MapPress } from '../../map';
 
 const LAYER_COMPONENTS = {
@@ -8,7 +9,9 @@ const LAYER_COMPONENTS = {
   line: LineLayer,
   symbol: SymbolLayer,
 };
-const HITBOX = { width: HITBOX_SIZE, height: HITBOX_SIZE };
+/** The library reads `hitbox` in physical pixels on Android, and in points on iOS. */
+const NATIVE_HITBOX_SIZE = HITBOX_SIZE * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+const HITBOX = { width: NATIVE_HITBOX_SIZE, height: NATIVE_HITBOX_SIZE };
 
 /** `ShapeSource` passes `sourceID` to its children. */
 const OverlayLayer = memo(function OverlayLayer({

@@ -107,7 +107,8 @@ export function MapboxRenderer({
     clearTimeout(tileProbeTimerRef.current);
     tileProbeTimerRef.current = setTimeout(() => {
       void mapViewRef.current
-        ?.querySourceFeatures('composite', [], PROBED_SOURCE_LAYERS)
+        // iOS passes an empty filter on to the SDK, and `[]` is not a valid expression.
+        ?.querySourceFeatures('composite', ['all'], PROBED_SOURCE_LAYERS)
         .then(
           ({ features }) => features.length === 0,
           () => true,

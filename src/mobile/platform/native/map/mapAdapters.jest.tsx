@@ -107,6 +107,8 @@ it.each(['light', 'dark'] as const)(
       cluster: 1,
       clusterMaxZoomLevel: 19,
       hasPressListener: true,
+      // The Jest preset's pixel ratio is 2.
+      hitbox: { width: IS_ANDROID ? 48 : 24 },
     });
     expect(getNativeProps('RNMBXShapeSource', 'device')).toMatchObject({
       cluster: 0,
@@ -214,4 +216,6 @@ it('keeps a loaded style when its tiles fail, and reports the basemap as missing
   await advanceTimers(5000);
   expect(getNativeProps('RNMBXMapView').styleURL).toBe(STREETS_STYLE);
   expect(onBasemapChange).toHaveBeenLastCalledWith(true);
+  const [, sourceId, filter] = RNMBXMapViewModule.querySourceFeatures.mock.lastCall;
+  expect([sourceId, filter]).toEqual(['composite', ['all']]);
 });
