@@ -19,6 +19,8 @@ export interface DeviceControls {
   isDiskFull: boolean;
   isInBackground: boolean;
   hasNotificationPermission: boolean;
+  /** A build setting, so it is read only when the app starts. */
+  hasMapboxToken: boolean;
   /** The notifications that the app has shown, newest first. */
   notifications: LocalNotification[];
 }
@@ -42,6 +44,7 @@ const DEFAULT_CONTROLS: DeviceControls = {
   isDiskFull: false,
   isInBackground: false,
   hasNotificationPermission: true,
+  hasMapboxToken: true,
   notifications: [],
 };
 

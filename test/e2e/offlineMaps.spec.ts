@@ -10,6 +10,7 @@ import {
   test,
 } from './support/fixtures';
 import {
+  clearViewedTiles,
   getMapZoom,
   hasRenderedStreets,
   listRenderedFeatures,
@@ -31,8 +32,24 @@ async function openAreaPicker(page: Page) {
 
 async function restartInAirplaneMode(page: Page) {
   await setControls(page, { isAirplaneMode: true });
+  await clearViewedTiles(page);
   await page.reload();
 }
+
+test('streets that were viewed survive a restart in airplane mode', async ({
+  openDevice,
+  team,
+}) => {
+  const page = await openDevice({ session: team.responder });
+  await expect.poll(() => getMapZoom(page)).toBe(15);
+  await expect.poll(() => hasRenderedStreets(page)).toBe(true);
+  await waitForMapIdle(page);
+
+  await setControls(page, { isAirplaneMode: true });
+  await page.reload();
+  await expect.poll(() => getMapZoom(page)).toBe(15);
+  await expect.poll(() => hasRenderedStreets(page)).toBe(true);
+});
 
 test('airplane mode shows streets after a download, and the grid once it is deleted', async ({
   openDevice,
@@ -89,6 +106,22 @@ test('the region is offered once; a download that stops at 60% is incomplete and
   await expect(region).toContainText(/Incomplete · 6\d%/);
   await getButton(page, 'Resume').click();
   await expect(region).toContainText('Ready for offline use', { timeout: 90_000 });
+});
+
+test('a cancelled download is incomplete and resumes', async ({ openDevice, team }) => {
+  const page = await openDevice({ session: team.responder });
+  await openAreaPicker(page);
+  // Leaves every tile request pending.
+  await page.route('**/tiles/**', () => {});
+  await getButton(page, 'Download this area').click();
+  await getButton(page, 'Cancel').click();
+  const area = page.getByRole('group', { name: 'Area 1' });
+  await expect(area).toContainText('Incomplete');
+  await expect(area.getByRole('alert')).toBeHidden();
+
+  await page.unrouteAll();
+  await getButton(page, 'Resume').click();
+  await expect(area).toContainText('Ready for offline use');
 });
 
 test('an area with no tiles or past the limit is refused until another is framed', async ({

@@ -74,6 +74,7 @@ export function DeviceSettings({
       <Toggle label="App in the background" {...bindControl('isInBackground')} />
       <Toggle label="Storage full" {...bindControl('isDiskFull')} />
       <Toggle label="Notifications allowed" {...bindControl('hasNotificationPermission')} />
+      <Toggle label="Mapbox token (on reload)" {...bindControl('hasMapboxToken')} />
       <div className="row">
         <button
           className="command"

@@ -44,7 +44,9 @@ export function createBrowserAdapters({
   const clock = createSystemClock();
   const network = createNetworkMonitor(controls);
   return {
-    ...createBrowserMapAdapters(deviceName, network),
+    ...(controls.getState().hasMapboxToken
+      ? createBrowserMapAdapters(deviceName, network)
+      : { MapRenderer: null, tilePacks: null }),
     appState: createAppStateMonitor(controls),
     backgroundScheduler: {
       registerTask: task =>

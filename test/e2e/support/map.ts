@@ -76,6 +76,14 @@ export function hasRenderedStreets(page: Page) {
   );
 }
 
+/** Leaves only the tiles of downloaded areas. */
+export async function clearViewedTiles(page: Page) {
+  await page.evaluate(async () => {
+    const cacheNames = (await caches.keys()).filter(name => name.endsWith(':viewedTiles'));
+    await Promise.all(cacheNames.map(name => caches.delete(name)));
+  });
+}
+
 export function getMapCenter(page: Page): Promise<Coordinates> {
   return getMap(page).evaluate(({ map }: MapElement) => ({ ...map!.getCenter().wrap() }));
 }

@@ -23,6 +23,10 @@ export function bindPressEvents(map: MapLibreMap, getProps: () => MapRendererPro
 
   map.on('mousedown', startLongPress);
   map.on('touchstart', startLongPress);
+  // The browser would otherwise synthesise a click on the screen that the long press has opened.
+  map.on('touchend', ({ originalEvent }) => {
+    if (isLongPress && originalEvent.cancelable) originalEvent.preventDefault();
+  });
   for (const type of [
     'mouseup',
     'mouseout',

@@ -29,10 +29,10 @@ function getTileUrl(tileKey: string): string {
   return `/tiles/${tileKey}.pbf`;
 }
 
-/** Keeps each pack in a cache of Cache Storage. Tiles that were only viewed last until a reload. */
+/** Keeps each pack in a cache of Cache Storage, and viewed tiles in another, like Mapbox's disk cache. */
 export function createTileCache(deviceName: string, network: NetworkMonitor): TileCache {
   const cachePrefix = getStorageKey(deviceName, 'tiles:');
-  const viewedTiles = new Map<string, ArrayBuffer>();
+  const viewedCacheName = getStorageKey(deviceName, 'viewedTiles');
   const failedTileKeys = new Set<string>();
 
   async function listPackIds(): Promise<string[]> {
@@ -41,26 +41,37 @@ export function createTileCache(deviceName: string, network: NetworkMonitor): Ti
       .map(cacheName => cacheName.slice(cachePrefix.length));
   }
 
-  async function readTile(tileKey: string, signal: AbortSignal): Promise<ArrayBuffer> {
+  async function findPackTile(tileKey: string): Promise<ArrayBuffer | undefined> {
     for (const packId of await listPackIds()) {
       const stored = await caches.match(getTileUrl(tileKey), { cacheName: cachePrefix + packId });
       if (stored) return stored.arrayBuffer();
     }
+    return undefined;
+  }
+
+  async function fetchTile(tileKey: string, signal: AbortSignal): Promise<ArrayBuffer> {
     if (!network.getState().isConnected)
-      throw new Error(`tile ${tileKey} is in no pack, and the device is offline`);
+      throw new Error(`tile ${tileKey} is not cached, and the device is offline`);
     const response = await fetch(getTileUrl(tileKey), { signal });
     if (!response.ok) throw new Error(`tile ${tileKey} returned HTTP status ${response.status}`);
     return response.arrayBuffer();
   }
 
+  async function loadViewedTile(tileKey: string, signal: AbortSignal): Promise<ArrayBuffer> {
+    const cache = await caches.open(viewedCacheName);
+    const stored = await cache.match(getTileUrl(tileKey));
+    if (stored) return stored.arrayBuffer();
+    const tile = await fetchTile(tileKey, signal);
+    await cache.put(getTileUrl(tileKey), new Response(tile));
+    return tile;
+  }
+
   return {
     async loadTile(tileKey, signal) {
       try {
-        const tile = viewedTiles.get(tileKey) ?? (await readTile(tileKey, signal));
-        viewedTiles.set(tileKey, tile);
+        const tile = (await findPackTile(tileKey)) ?? (await loadViewedTile(tileKey, signal));
         failedTileKeys.delete(tileKey);
-        // MapLibre transfers the buffer to its worker.
-        return tile.slice(0);
+        return tile;
       } catch (error) {
         if (signal.aborted) throw error;
         failedTileKeys.add(tileKey);
@@ -77,7 +88,7 @@ export function createTileCache(deviceName: string, network: NetworkMonitor): Ti
       const tileKeys = listDemoTileKeys(bounds);
       let sizeBytes = 0;
       for (const [index, tileKey] of tileKeys.entries()) {
-        const tile = await readTile(tileKey, signal);
+        const tile = (await findPackTile(tileKey)) ?? (await fetchTile(tileKey, signal));
         await cache.put(getTileUrl(tileKey), new Response(tile));
         signal.throwIfAborted();
         sizeBytes += tile.byteLength;
