@@ -3,8 +3,17 @@ import { type Coordinates, getBoundsCenter, getDistanceM } from '@reliefmark/dom
 import { DEMO_TOWN_CENTER } from '../../dev/demoTown/center';
 import { buildCreate } from '../support/changeBuilders';
 import { fillRequiredFields, saveEvent, waitForServerEvent } from './support/eventForm';
-import { expect, expectSynced, getButton, openTab, setControls, test } from './support/fixtures';
 import {
+  expect,
+  expectNoAxeViolations,
+  expectSynced,
+  getButton,
+  openTab,
+  setControls,
+  test,
+} from './support/fixtures';
+import {
+  clearViewedTiles,
   countRenderedEvents,
   dragMap,
   getMap,
@@ -96,6 +105,7 @@ test('a cold start with no location, network or tiles shows the pins on the grid
   const page = await openDevice({ session: team.responder });
   await expectSynced(page);
   await setControls(page, { isAirplaneMode: true, locationPermission: 'disabled' });
+  await clearViewedTiles(page);
   await page.reload();
 
   await expect(page.getByRole('img', { name: /^One grid square is \d+ m wide$/ })).toBeVisible();
@@ -131,6 +141,84 @@ test('a long press past the antimeridian starts an event at the wrapped longitud
     lng: expect.closeTo(179.98, 3),
     locationSource: 'manual',
   });
+});
+
+test('lifting the finger after a long press does not click the form', async ({
+  openDevice,
+  team,
+}) => {
+  const page = await openDevice({ session: team.responder, hasTouch: true });
+  await expectMapCenter(page, DEMO_TOWN_CENTER);
+  const clicks = await page.evaluateHandle(() => {
+    const counter = { count: 0 };
+    document.addEventListener('click', () => (counter.count += 1), true);
+    return counter;
+  });
+
+  const session = await page.context().newCDPSession(page);
+  const touchPoints = [{ x: 120, y: 400 }];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await page.getByRole('radio', { name: 'Flood', exact: true }).click();
+  expect(await clicks.jsonValue()).toEqual({ count: 1 });
+});
+
+test('a stale or poor fix gives no distance to a pin, and a stale one is explained', async ({
+  openDevice,
+  server,
+  team,
+}) => {
+  const event = buildCreate({ lat: DEMO_TOWN_CENTER.lat + 0.001 });
+  await server.pushChanges(team.colleague, [event]);
+  const page = await openDevice({ session: team.responder, controls: { fixAgeMs: 1_200_000 } });
+  await expect(page.getByText('The grey dot is your last known position.')).toBeVisible();
+
+  const distance = page.getByText('110 m N', { exact: true });
+  await tapPin(page, event.entityId);
+  await expect(getButton(page, 'View details')).toBeVisible();
+  await expect(distance).toBeHidden();
+  await setControls(page, { fixAgeMs: 0 });
+  await expect(distance).toBeVisible();
+  await setControls(page, { accuracyM: 2000 });
+  await expect(distance).toBeHidden();
+});
+
+test('with no Mapbox token the map says so, and an event is still recorded', async ({
+  openDevice,
+  server,
+  team,
+}) => {
+  const page = await openDevice({ session: team.responder, controls: { hasMapboxToken: false } });
+  await expect(page.getByText('The map is not set up')).toBeVisible();
+  await expect(getButton(page, 'All events')).toBeHidden();
+  await expectNoAxeViolations(page);
+
+  await getButton(page, '+Add').click();
+  await fillRequiredFields(page);
+  await saveEvent(page);
+  expect(await waitForServerEvent(server, team)).toMatchObject({
+    ...DEMO_TOWN_CENTER,
+    locationSource: 'gps',
+  });
+});
+
+test('after a restart the map offers an unfinished event until it is saved', async ({
+  openDevice,
+  team,
+}) => {
+  const page = await openDevice({ session: team.responder });
+  await getButton(page, '+Add').click();
+  await fillRequiredFields(page);
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await page.reload();
+
+  const banner = getButton(page, /^You have an unfinished event/);
+  await banner.click();
+  await saveEvent(page);
+  await expect.poll(() => listRenderedPins(page)).toHaveLength(1);
+  await expect(banner).toBeHidden();
 });
 
 test('bounds and distances take the short way across the antimeridian', async ({

@@ -2,7 +2,7 @@ import type { FeatureCollection } from 'geojson';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PIN_IMAGES } from '../../assets/pins';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -12,7 +12,6 @@ import { OVERLAY_STYLES, type OverlayName } from '../../services/map/overlayStyl
 import { createGridShapes, EMPTY_COLLECTION } from '../../services/map/shapes';
 import { MAP_COLORS } from '../../theme/mapPalette';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 
 interface MapCanvasProps
@@ -26,17 +25,26 @@ interface MapCanvasProps
   controller: MapController;
   /** The data of each overlay to draw. The set of keys must not change. */
   shapes: Partial<Record<OverlayName, FeatureCollection>>;
+  /** Replaces the map in a build that has no Mapbox access token. */
+  fallback?: ReactNode;
 }
 
 /** For a build that has no Mapbox access token. */
 export function MapUnavailableState(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon={MapPinOff}
-      title={t('map.unavailable.title')}
-      hint={t('map.unavailable.hint')}
-    />
+    <ScrollView
+      tabIndex={0}
+      style={styles.unavailable}
+      contentContainerStyle={styles.unavailableContent}
+    >
+      <EmptyState
+        icon={MapPinOff}
+        title={t('map.unavailable.title')}
+        hint={t('map.unavailable.hint')}
+      />
+    </ScrollView>
   );
 }
 
@@ -47,11 +55,11 @@ export function MapCanvas({
   images,
   isInteractive = true,
   bottomInset = 0,
+  fallback = <MapUnavailableState />,
   children,
   ...rendererProps
 }: MapCanvasProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { MapRenderer } = useRuntime().adapters;
   const { colorScheme } = useTheme();
   const hasLayout = useStore(controller.state, state => state.viewport !== null);
@@ -74,14 +82,7 @@ export function MapCanvas({
       style={styles.canvas}
       onLayout={({ nativeEvent }) => controller.handleResize(nativeEvent.layout)}
     >
-      {!MapRenderer &&
-        (isInteractive ? (
-          <MapUnavailableState />
-        ) : (
-          <AppText variant="secondary" tone="label" style={styles.caption}>
-            {t('map.unavailable.title')}
-          </AppText>
-        ))}
+      {!MapRenderer && fallback}
       {MapRenderer && hasLayout && (
         <MapRenderer
           {...rendererProps}
@@ -105,9 +106,9 @@ export function MapCanvas({
 const useStyles = createThemedStyles(({ colorScheme }) => ({
   canvas: {
     flex: 1,
-    justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: MAP_COLORS[colorScheme].background,
   },
-  caption: { textAlign: 'center' },
+  unavailable: { flex: 1 },
+  unavailableContent: { flexGrow: 1 },
 }));

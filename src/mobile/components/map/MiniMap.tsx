@@ -43,6 +43,7 @@ export function MiniMap({
     [controller, lat, lng],
   );
   const images: MapImages = PIN_IMAGES[colorScheme];
+  if (!MapRenderer) return null;
 
   return (
     <View style={[styles.container, { height }]}>
@@ -53,13 +54,11 @@ export function MiniMap({
         images={NO_ENTRIES}
         isInteractive={false}
       >
-        {MapRenderer && (
-          <Image
-            aria-hidden
-            source={images[getPinImageName(type, status)] as number}
-            style={styles.pin}
-          />
-        )}
+        <Image
+          aria-hidden
+          source={images[getPinImageName(type, status)] as number}
+          style={styles.pin}
+        />
       </MapCanvas>
     </View>
   );

@@ -48,6 +48,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: SHADOW.floating,
     pointerEvents: 'none',
   },
-  scale: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  scale: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   bar: { height: 7, borderWidth: 2, borderTopWidth: 0, borderColor: colors.text.label },
 }));

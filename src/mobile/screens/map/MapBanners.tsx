@@ -1,38 +1,54 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { type ReactNode, useEffect, useState } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button, ButtonRow } from '../../components/Button';
+import { useIsFixStale } from '../../components/map/useIsFixStale';
 import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { loadNewEventSetup } from '../../services/records/formSetup';
 import { SPACING } from '../../theme/theme';
 
 /** A fix that arrives sooner needs no explanation. */
 const SEARCH_NOTICE_DELAY_MS = 2000;
 
-function PositionSearchBanner(): ReactNode {
+function PositionSearchBanner({ hasStaleFix }: { hasStaleFix: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useRuntime().adapters;
+  const { clock, MapRenderer } = useRuntime().adapters;
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => clock.startTimer(() => setIsVisible(true), SEARCH_NOTICE_DELAY_MS), [clock]);
-  return isVisible && <Banner tone="info" icon={Locate} title={t('map.location.searching')} />;
+  return (
+    isVisible && (
+      <Banner
+        tone="info"
+        icon={Locate}
+        title={t('map.location.searching')}
+        message={hasStaleFix && MapRenderer ? t('map.location.stale') : undefined}
+      />
+    )
+  );
 }
 
 function LocationBanner(): ReactNode {
   const { t } = useTranslation();
   const { location } = useRuntime().stores;
   const permission = useStore(location, state => state.permission);
-  const hasFix = useStore(location, state => state.fix !== null);
+  const fixTimestamp = useStore(location, state => state.fix?.timestamp);
+  const hasStaleFix = useIsFixStale(fixTimestamp);
   const openSettings = useAsyncAction(location.getState().openSettings);
   if (permission === 'unknown') return null;
-  if (permission === 'granted') return hasFix ? null : <PositionSearchBanner />;
+  if (permission === 'granted') {
+    const isSearching = fixTimestamp === undefined || hasStaleFix;
+    return isSearching && <PositionSearchBanner hasStaleFix={hasStaleFix} />;
+  }
   return (
     <Banner
       tone="warning"
@@ -55,6 +71,36 @@ function LoadFailureBanner(): ReactNode {
         title={t('map.loadFailure.title')}
         message={t('map.loadFailure.message')}
         onPress={events.getState().loadEvents}
+      />
+    )
+  );
+}
+
+/** A draft outlives the form when the app is closed or crashes while the user is typing. */
+function DraftBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const { ids } = useRuntime().adapters;
+  const [hasDraft, setHasDraft] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      loadNewEventSetup(workspace, ids, null).then(
+        ({ draftValues }) => setHasDraft(draftValues !== null),
+        // `LoadFailureBanner` reports an unreadable database.
+        () => {},
+      );
+      return () => setHasDraft(false);
+    }, [ids, workspace]),
+  );
+  return (
+    hasDraft && (
+      <Banner
+        tone="warning"
+        icon={Pencil}
+        title={t('map.draft.title')}
+        message={t('map.draft.message')}
+        onPress={() => navigation.navigate('EventForm')}
       />
     )
   );
@@ -111,6 +157,7 @@ export function MapBanners({
     >
       <SessionExpiredBanner />
       <LoadFailureBanner />
+      <DraftBanner />
       <LocationBanner />
       <OfflineMapOffer />
     </ScrollView>

@@ -59,7 +59,7 @@ export function MapControls({ camera, onShowAll }: MapControlsProps): ReactNode 
 
   return (
     <View
-      style={styles.container}
+      style={[styles.container, adapters.MapRenderer && styles.expanded]}
       onLayout={({ nativeEvent: { layout } }) =>
         layout.height > 0 && setHasFullHeight(layout.height >= FULL_HEIGHT)
       }
@@ -98,9 +98,8 @@ export function MapControls({ camera, onShowAll }: MapControlsProps): ReactNode 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  expanded: { flex: 1, minHeight: MIN_HEIGHT },
   container: {
-    flex: 1,
-    minHeight: MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: SPACING.sm,

@@ -14,11 +14,14 @@ import { ModalSheet } from '../../components/ModalSheet';
 import { toggleValue } from '../../components/OptionList';
 import { MAX_BAR_TEXT_SCALE } from '../../components/ScreenHeader';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { createThemedStyles, RADIUS, SHADOW, SIZE, SPACING, useTheme } from '../../theme/theme';
 
 /** In a narrower window, at a text scale of 1, the chevron gives its room to the label. */
 const MIN_CHEVRON_WINDOW_WIDTH = 360;
+/** In a narrower window the sync badge leaves room only for the icon and the number of filters. */
+const MIN_LABEL_WINDOW_WIDTH = 280;
 
 interface ChipGroupProps<Value> {
   label: string;
@@ -67,7 +70,9 @@ export function MapFilter({
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, textScale } = useTheme();
-  const { width } = useWindowDimensions();
+  const hasChevron = !useIsNarrowWindow(MIN_CHEVRON_WINDOW_WIDTH);
+  const hasLabel =
+    useWindowDimensions().width >= MIN_LABEL_WINDOW_WIDTH * Math.min(textScale, MAX_BAR_TEXT_SCALE);
   const { filter } = useWorkspace().stores;
   const types = useStore(filter, state => state.types);
   const statuses = useStore(filter, state => state.statuses);
@@ -80,6 +85,10 @@ export function MapFilter({
     ...types.map(type => t(`event.type.${type}`)),
   ];
   const isActive = criteria.length > 0;
+  const label =
+    criteria.length > 1
+      ? t('map.filter.several', { filterCount: criteria.length })
+      : (criteria[0] ?? t('map.filter.all'));
   const { fill, label: color } = isActive
     ? colors.primary
     : { fill: colors.card, label: colors.text.primary };
@@ -87,6 +96,7 @@ export function MapFilter({
   return (
     <>
       <Touchable
+        aria-label={label}
         accessibilityHint={t('map.filter.title')}
         style={[styles.chip, { backgroundColor: fill }]}
         onPress={() => {
@@ -95,20 +105,18 @@ export function MapFilter({
         }}
       >
         <Icon glyph={SlidersHorizontal} color={color} size={18} />
-        <AppText
-          weight="bold"
-          color={color}
-          maxScale={MAX_BAR_TEXT_SCALE}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {criteria.length > 1
-            ? t('map.filter.several', { filterCount: criteria.length })
-            : (criteria[0] ?? t('map.filter.all'))}
-        </AppText>
-        {width >= MIN_CHEVRON_WINDOW_WIDTH * textScale && (
-          <Icon glyph={ChevronDown} color={color} size={16} />
+        {(hasLabel || isActive) && (
+          <AppText
+            weight="bold"
+            color={color}
+            maxScale={MAX_BAR_TEXT_SCALE}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {hasLabel ? label : criteria.length}
+          </AppText>
         )}
+        {hasChevron && <Icon glyph={ChevronDown} color={color} size={16} />}
       </Touchable>
       {isOpen && (
         <ModalSheet

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MapCanvas } from '../../components/map/MapCanvas';
+import { MapCanvas, MapUnavailableState } from '../../components/map/MapCanvas';
 import { useDeviceShapes } from '../../components/map/useDeviceShapes';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -42,6 +42,7 @@ function HomeCanvas({
       controller={camera.controller}
       shapes={{ clustered, unclustered, selection, ...deviceShapes }}
       bottomInset={previewHeight}
+      fallback={null}
       onPress={handlePress}
       onLongPress={coordinates => {
         haptics.triggerFeedback('selection');
@@ -55,6 +56,7 @@ export function MapScreen(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
+  const { MapRenderer } = useRuntime().adapters;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const homeMap = useHomeMap();
@@ -71,13 +73,18 @@ export function MapScreen(): ReactNode {
       <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <View style={[styles.controls, { top: insets.top, left: insets.left, right: insets.right }]}>
         <View style={styles.topRow}>
-          <MapFilter matchCount={pinData.matchCount} onOpen={clearSelection} />
+          {MapRenderer ? (
+            <MapFilter matchCount={pinData.matchCount} onOpen={clearSelection} />
+          ) : (
+            <View />
+          )}
           <SyncBadge placement="map" />
         </View>
         {!selectedEvent && (
           <>
             <MapTextScale>
               <MapBanners onHeightChange={homeMap.handleBannersLayout} />
+              {!MapRenderer && <MapUnavailableState />}
             </MapTextScale>
             <MapControls
               camera={camera}

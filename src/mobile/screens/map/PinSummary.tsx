@@ -6,9 +6,11 @@ import { AppText } from '../../components/AppText';
 import { EventHeading } from '../../components/event/EventHeading';
 import { SeverityBadge } from '../../components/event/SeverityBadge';
 import { SyncStateLabel } from '../../components/event/SyncStateLabel';
+import { useIsFixStale } from '../../components/map/useIsFixStale';
 import type { LocalEvent } from '../../database/events';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { isFixAccurate } from '../../services/records/placement';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme/theme';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
@@ -30,8 +32,11 @@ function DistanceFact({ event }: { event: LocalEvent }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const { fix } = useDeviceLocation();
-  if (!fix) return null;
+  const isStale = useIsFixStale(fix?.timestamp);
+  if (!fix || isStale) return null;
   const distanceM = getDistanceM(fix, event);
+  // Inside a poor fix's accuracy circle, the event can lie in any direction.
+  if (!isFixAccurate(fix) && distanceM < fix.accuracyM) return null;
   const compassPoint =
     COMPASS_POINTS[Math.round(getBearing(fix, event) / 45) % COMPASS_POINTS.length]!;
   const direction =

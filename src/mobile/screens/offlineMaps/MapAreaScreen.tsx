@@ -52,7 +52,7 @@ export function MapAreaScreen({ route }: StackScreenProps<'MapArea'>): ReactNode
   return (
     <Screen
       title={t(`offlineMaps.area.${purpose}.title`)}
-      subtitle={t('offlineMaps.area.hint')}
+      subtitle={adapters.MapRenderer ? t('offlineMaps.area.hint') : undefined}
       leading="back"
       isScrollable={false}
       // The footer is there before the first layout, which would otherwise fit a taller map.

@@ -86,7 +86,7 @@ export function OfflineMapsScreen(): ReactNode {
   const { t } = useTranslation();
   const { tilePacks } = useRuntime().adapters;
   return (
-    <Screen title={t('offlineMaps.title')} leading="back">
+    <Screen title={t('offlineMaps.title')} leading="back" isScrollable={tilePacks !== null}>
       {tilePacks ? <OfflineMapList /> : <MapUnavailableState />}
     </Screen>
   );
