@@ -19,3 +19,15 @@ export async function writeDraft(
 export async function deleteDraft(executor: SqlExecutor, name: string): Promise<void> {
   await executor.execute('DELETE FROM drafts WHERE name = ?', [name]);
 }
+
+/** Each write replaces a draft's row, so the highest rowid is the draft written last. */
+export async function findLatestDraftName(
+  executor: SqlExecutor,
+  prefix: string,
+): Promise<string | undefined> {
+  const [row] = await executor.execute<{ name: string }>(
+    'SELECT name FROM drafts WHERE name GLOB ? ORDER BY rowid DESC LIMIT 1',
+    [`${prefix}*`],
+  );
+  return row?.name;
+}

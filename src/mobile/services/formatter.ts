@@ -89,7 +89,7 @@ export function createFormatter(locale: string, t: TFunction, getTime: () => num
         ? t('common.time.justNow')
         : t('common.time.ago', { age: formatAge(timestamp) }),
     formatDistance(distanceM) {
-      if (distanceM < 100) return `${Math.round(distanceM)} m`;
+      if (distanceM < 200) return `${Math.round(distanceM)} m`;
       if (distanceM < 995) return `${Math.round(distanceM / 10) * 10} m`;
       return `${formatNumber(distanceM < 10_000 ? distanceM / 1000 : Math.round(distanceM / 1000))} km`;
     },

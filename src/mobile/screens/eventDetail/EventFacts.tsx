@@ -17,6 +17,7 @@ import { TextButton } from '../../components/TextButton';
 import type { LocalEvent } from '../../database/events';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTextContext } from '../../hooks/useTextContext';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { StackScreenProps } from '../../navigation/routes';
 import { describeLocation, hasApproximateAddress } from '../../services/records/recordText';
@@ -51,6 +52,7 @@ function FactTile({
 
 export function EventFacts({ event, onShare }: { event: LocalEvent; onShare(): void }): ReactNode {
   const styles = useStyles();
+  const { MapRenderer } = useRuntime().adapters;
   const navigation = useNavigation<StackScreenProps<'EventDetail'>['navigation']>();
   const { filter } = useWorkspace().stores;
   const textContext = useTextContext();
@@ -106,7 +108,9 @@ export function EventFacts({ event, onShare }: { event: LocalEvent; onShare(): v
         <SyncStateLabel syncState={event.syncState} />
       </View>
       <View style={styles.actions}>
-        <TextButton icon={MapIcon} label={t('eventDetail.showOnMap')} onPress={showOnMap} />
+        {MapRenderer && (
+          <TextButton icon={MapIcon} label={t('eventDetail.showOnMap')} onPress={showOnMap} />
+        )}
         <TextButton icon={Share} label={t('eventDetail.share')} onPress={onShare} />
       </View>
     </Card>

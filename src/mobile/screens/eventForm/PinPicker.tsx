@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { MAX_BAR_TEXT_SCALE } from '../../components/ScreenHeader';
 import { TextButton } from '../../components/TextButton';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useRuntime } from '../../hooks/useRuntime';
 import { createManualLocation, type EventLocation } from '../../services/records/placement';
 import { SPACING } from '../../theme/theme';
 import { CoordinateSheet } from './CoordinateSheet';
@@ -24,13 +25,14 @@ export function PinPicker({ location, onConfirm }: PinPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatter();
   const [center, setCenter] = useState<Coordinates | null>(location);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasMap = useRuntime().adapters.MapRenderer !== null;
+  const [isSheetOpen, setIsSheetOpen] = useState(!hasMap);
   const selection = center && createManualLocation(center, location);
 
   return (
     <Screen
       title={t('eventForm.picker.title')}
-      subtitle={t('eventForm.picker.hint')}
+      subtitle={hasMap ? t('eventForm.picker.hint') : undefined}
       leading="back"
       isScrollable={false}
       footer={

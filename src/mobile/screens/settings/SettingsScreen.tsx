@@ -17,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useAccount } from '../../hooks/useSession';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -27,6 +28,7 @@ function FieldWorkSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useAccount();
+  const hasMap = useRuntime().adapters.MapRenderer !== null;
   const count = useFocusedStore(
     useWorkspace().sync.status,
     status => status.pendingCount + status.failedCount,
@@ -35,12 +37,14 @@ function FieldWorkSection(): ReactNode {
     <>
       <SectionTitle>{t('settings.section.fieldWork')}</SectionTitle>
       <RowCard>
-        <ListRow
-          icon={Download}
-          title={t('settings.offlineMaps.title')}
-          subtitle={t('settings.offlineMaps.hint')}
-          onPress={() => navigation.navigate('OfflineMaps')}
-        />
+        {hasMap && (
+          <ListRow
+            icon={Download}
+            title={t('settings.offlineMaps.title')}
+            subtitle={t('settings.offlineMaps.hint')}
+            onPress={() => navigation.navigate('OfflineMaps')}
+          />
+        )}
         <ListRow
           icon={CloudUpload}
           title={t('sync.queue.title')}
@@ -53,7 +57,7 @@ function FieldWorkSection(): ReactNode {
           subtitle={t('notifications.hint')}
           onPress={() => navigation.navigate('Notifications')}
         />
-        {isBodyAdmin(user) && (
+        {hasMap && isBodyAdmin(user) && (
           <ListRow
             icon={Scan}
             title={t('settings.region.title')}

@@ -1,6 +1,6 @@
 import { type EventRecord, getEventFields } from '@reliefmark/domain';
 import { findChanges } from '../../database/changes';
-import { findLatestDraftName } from '../../database/draftLookup';
+import { findLatestDraftName } from '../../database/drafts';
 import { foldStoredChanges } from '../../database/events';
 import type { IdGenerator } from '../../platform/system';
 import type { Workspace } from '../workspace';
