@@ -26,6 +26,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its size, as it does on a phone; at size 0 a list draws every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -3,7 +3,7 @@ import type { DeviceDatabase } from '../database/deviceDatabase';
 import { type EventUpdates, listEventsAfter, type LocalEvent } from '../database/events';
 import { createEventIndex, type EventIndex } from '../services/eventQuery/eventIndex';
 
-const LOAD_PAGE_SIZE = 2000;
+const LOAD_PAGE_SIZE = 5000;
 /** Leaves the first second after a load or a commit to the screen that draws it. */
 const INDEXING_DELAY_MS = 1000;
 /** Small enough for a batch to fit between two frames. */

@@ -1,4 +1,4 @@
-import { addProtocol, setWorkerUrl } from 'maplibre-gl';
+import { addProtocol, prewarm, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { createElement } from 'react';
 import type { NetworkMonitor } from '../../../../src/mobile/platform/adapters';
@@ -10,6 +10,7 @@ import { createTileCache } from './tileCache';
 export function createBrowserMapAdapters(deviceName: string, network: NetworkMonitor): MapAdapters {
   const tileCache = createTileCache(deviceName, network);
   setWorkerUrl(workerUrl);
+  prewarm();
   addProtocol(TILE_PROTOCOL, async ({ url }, { signal }) => ({
     data: await tileCache.loadTile(url.slice(`${TILE_PROTOCOL}://`.length), signal),
   }));
