@@ -15,7 +15,6 @@ import type * as z from 'zod';
 import { useStore } from 'zustand';
 import { createDraftWriter } from '../services/records/draftWriter';
 import type { FormSetup } from '../services/records/formSetup';
-import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 import { useDiscardConfirmation } from './useDiscardGuard';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
@@ -39,7 +38,7 @@ export interface DraftForm<Values extends FieldValues> {
   errors: FieldErrors<Values>;
   isValid: boolean;
   setField<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
-  submission: AsyncAction<[]>;
+  submitForm(): Promise<void>;
   draftStatusText: string | undefined;
   /** Asks first. Resolves to whether the user agreed. */
   discardDraft(): Promise<boolean>;
@@ -66,7 +65,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   const [writer] = useState(() => createDraftWriter(recorder, clock, setup.draftName));
   const draftStatus = useStore(writer.status);
 
-  const { control, formState, handleSubmit, setValue, trigger } = useForm<Values, unknown, Output>({
+  const { control, formState, getValues, setValue, trigger } = useForm<Values, unknown, Output>({
     defaultValues: { ...setup.initialValues, ...setup.draftValues } as DefaultValues<Values>,
     resolver: zodResolver(schema),
   });
@@ -84,10 +83,11 @@ export function useDraftForm<Values extends FieldValues, Output>({
     [setValue, trigger],
   );
 
-  const submission = useAsyncAction(async () => {
+  async function submitForm(): Promise<void> {
+    const parsed = schema.safeParse(getValues());
     // The screen still takes taps while it slides away after a save.
-    if (!writer.isClosed()) await handleSubmit(output => writer.close(() => onSubmit(output)))();
-  });
+    if (parsed.success && !writer.isClosed()) await writer.close(() => onSubmit(parsed.data));
+  }
 
   async function discardDraft(): Promise<boolean> {
     if (!(await confirmDiscard())) return false;
@@ -110,7 +110,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
     errors: formState.errors,
     isValid: formState.isValid,
     setField,
-    submission,
+    submitForm,
     draftStatusText:
       draftStatus === 'empty' ? undefined : t(`eventForm.draft.status.${draftStatus}`),
     discardDraft,

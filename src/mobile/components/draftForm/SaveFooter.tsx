@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { MAX_BAR_TEXT_SCALE } from '../ScreenHeader';
@@ -10,11 +10,13 @@ interface SaveFooterProps {
   isEnabled: boolean;
   /** Says why Save is disabled. */
   hint: string | undefined;
-  submission: AsyncAction<[]>;
+  onSubmit(): Promise<void>;
 }
 
-export function SaveFooter({ label, isEnabled, hint, submission }: SaveFooterProps): ReactNode {
+export function SaveFooter({ label, isEnabled, hint, onSubmit }: SaveFooterProps): ReactNode {
   const { t } = useTranslation();
+  // The busy state is here, so that it does not render the whole form ahead of the save.
+  const submission = useAsyncAction(onSubmit);
   return (
     <>
       {hint ? (

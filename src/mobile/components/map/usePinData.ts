@@ -64,7 +64,9 @@ export function usePinData(
 
     async function requestRebuild(): Promise<void> {
       isOutdated = true;
-      if (isRunning || !controller.getViewport()) return;
+      // Clusters of a half-loaded store would show wrong counts, and be drawn twice.
+      if (isRunning || !controller.getViewport() || events.getState().loadState === 'loading')
+        return;
       isRunning = true;
       await waitForTimer();
       while (isOutdated) {

@@ -100,7 +100,7 @@ function ActionForm({ eventId, setup, onRestart }: ActionFormProps): ReactNode {
         <SaveFooter
           isEnabled={form.isValid && !isDeleted}
           hint={getSaveHint()}
-          submission={form.submission}
+          onSubmit={form.submitForm}
         />
       }
     >

@@ -69,7 +69,7 @@ export function EventForm({ title, setup, onRestart }: EventFormProps): ReactNod
           hint={
             getSaveHint(form.errors, t) || (isDeleted ? t('eventForm.deleted.saveHint') : undefined)
           }
-          submission={form.submission}
+          onSubmit={form.submitForm}
         />
       }
     >
