@@ -12,6 +12,7 @@ import { createClientHeaders, startServerFixture } from './support/serverFixture
 
 const PROPERTY_OPTIONS = { seed: 20_270_107, numRuns: 15 };
 const RUNS_PER_FIELD = 8;
+const MAX_MEMORY_GROWTH_KB = 128 * 1024;
 
 const server = await startServerFixture();
 const context = await createRouteContext(server);
@@ -220,8 +221,11 @@ describe('request size limits', () => {
       { 'Content-Type': 'application/json; charset=utf-16le' },
       'invalid_request',
     ],
-  ])('a push with %s is refused', async (_name, body, headers, expectedCode) => {
+  ])('a push with %s is refused in bounded memory', async (_name, body, headers, expectedCode) => {
+    // The server runs in this process.
+    const initialPeakKb = process.resourceUsage().maxRSS;
     expect((await sendBytes('POST', '/sync/push', body, headers)).code).toBe(expectedCode);
+    expect(process.resourceUsage().maxRSS - initialPeakKb).toBeLessThan(MAX_MEMORY_GROWTH_KB);
   });
 
   test('a gzipped push of exactly the limit, with brackets and escapes in its text, is stored', async () => {
