@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { MAX_ICON_TEXT_SCALE, RADIUS, SIZE, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -29,6 +30,7 @@ export function Banner({
   children,
 }: BannerProps): ReactNode {
   const { colors, textScale } = useTheme();
+  useVoiceOverAnnouncement(tone === 'error' ? title : null);
   const { fill, label, edge } = colors.banner[tone];
   const style = [styles.banner, { backgroundColor: fill, borderLeftColor: edge }];
   const content = (
@@ -53,7 +55,13 @@ export function Banner({
       <Icon glyph={ChevronRight} color={label} />
     </Touchable>
   ) : (
-    <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={style}>
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      // Flattening would move the text out of the live region.
+      collapsable={false}
+      style={style}
+    >
       {content}
     </View>
   );

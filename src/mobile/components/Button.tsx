@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { createThemedStyles, RADIUS, SIZE, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -45,6 +45,8 @@ export function Button({
 
   return (
     <Touchable
+      // Android names an unlabelled view "busy" for `aria-busy`, and never clears that name.
+      aria-label={Platform.OS === 'android' ? label : undefined}
       {...touchableProps}
       aria-busy={isBusy}
       disabled={disabled || isBusy}

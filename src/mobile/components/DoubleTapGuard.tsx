@@ -9,7 +9,12 @@ export function DoubleTapGuard({ children, style }: ViewProps): ReactNode {
   const { clock } = useRuntime().adapters;
   const [isBlocking, setIsBlocking] = useState(true);
   useEffect(() => clock.startTimer(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS), [clock]);
-  return <View style={[style, isBlocking && styles.blocking]}>{children}</View>;
+  // Without `pointerEvents`, Fabric would flatten the view, which takes the focus from a child input.
+  return (
+    <View collapsable={false} style={[style, isBlocking && styles.blocking]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

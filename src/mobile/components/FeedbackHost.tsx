@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Modal, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '../hooks/useRuntime';
@@ -10,6 +10,7 @@ import type { FeedbackState } from '../stores/feedbackStore';
 import { createThemedStyles, RADIUS, SHADOW, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
 
@@ -52,13 +53,7 @@ function ConfirmationDialog({
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => resolve(false)}
-    >
+    <DialogLayer label={title} onClose={() => resolve(false)}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.dialogText}>
@@ -85,13 +80,13 @@ function ConfirmationDialog({
           </DoubleTapGuard>
         </View>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 
 /**
- * Draws the toast and the confirmation dialog. The app root and each modal mount one, because
- * iOS presents a modal only from the topmost one, and a modal covers the root's toast.
+ * Draws the toast and the confirmation dialog. The app root and each `ModalSheet` mount one,
+ * because a native modal covers whatever the root draws.
  */
 export function FeedbackHost(): ReactNode {
   const hostId = useId();

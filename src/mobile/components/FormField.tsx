@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from '../theme/theme';
 import { AppText } from './AppText';
 
@@ -12,7 +13,8 @@ export interface FormFieldProps {
   error?: string;
 }
 
-export function FieldError({ children }: PropsWithChildren): ReactNode {
+export function FieldError({ children }: { children: string }): ReactNode {
+  useVoiceOverAnnouncement(children);
   return (
     <AppText role="alert" aria-live="polite" variant="secondary" tone="error">
       {children}

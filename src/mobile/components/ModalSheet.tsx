@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from '../theme/theme';
 import { AppText } from './AppText';
+import { TransparentModal } from './DialogLayer';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
@@ -27,13 +28,7 @@ export function ModalSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <TransparentModal label={title} onClose={onClose}>
       <DoubleTapGuard style={StyleSheet.absoluteFill}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -59,7 +54,7 @@ export function ModalSheet({
         </KeyboardAvoidingView>
       </DoubleTapGuard>
       <FeedbackHost />
-    </Modal>
+    </TransparentModal>
   );
 }
 

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SIZE, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { ControlFrame, FormField, type FormFieldProps } from './FormField';
@@ -48,7 +48,11 @@ export function PickerField<Value extends string>({
             role="combobox"
             aria-label={label}
             aria-valuetext={valueLabel}
-            onPress={() => setIsActive(true)}
+            onPress={() => {
+              // iOS would focus the previous input again when the sheet closes.
+              Keyboard.dismiss();
+              setIsActive(true);
+            }}
             style={StyleSheet.absoluteFill}
           />
         ) : (

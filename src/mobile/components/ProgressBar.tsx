@@ -14,6 +14,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

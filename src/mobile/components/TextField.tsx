@@ -35,6 +35,8 @@ export function FramedInput({
     <ControlFrame isFocused={isFocused} hasError={hasError} style={icon && styles.frameWithIcon}>
       {icon && <Icon glyph={icon} color={colors.text.secondary} />}
       <TextInput
+        // iOS scrolls the page to the caret only in an input that does not scroll by itself.
+        scrollEnabled={false}
         {...inputProps}
         aria-invalid={hasError}
         keyboardAppearance={colorScheme}

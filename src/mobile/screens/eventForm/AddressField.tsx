@@ -48,7 +48,6 @@ export function AddressField({ form, original, onTypingChange }: AddressFieldPro
       <TextField
         multiline
         submitBehavior="blurAndSubmit"
-        scrollEnabled={false}
         style={styles.input}
         label={t('event.field.address')}
         placeholder={

@@ -70,7 +70,9 @@ export function PinSummary({ event }: { event: LocalEvent }): ReactNode {
           </AppText>
         </View>
         {event.syncState !== 'synced' && <SyncStateLabel syncState={event.syncState} />}
-        <SeverityBadge severity={event.severity} />
+        <View accessible>
+          <SeverityBadge severity={event.severity} />
+        </View>
       </View>
     </View>
   );

@@ -76,6 +76,7 @@ export function InvitationScreen({ navigation }: StackScreenProps<'Invitation'>)
         <ControlledTextField
           {...EMAIL_INPUT_PROPS}
           multiline
+          scrollEnabled
           control={control}
           name="addresses"
           label={t('team.invitation.addresses')}
