@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, RADIUS, SPACING, useTheme } from '../theme/theme';
+import { createThemedStyles, MAX_ICON_TEXT_SCALE, RADIUS, SPACING, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 
@@ -16,7 +16,7 @@ export function DetailRow({ icon, label, value }: DetailRowProps): ReactNode {
   const { colors, textScale } = useTheme();
   return (
     <View accessible style={styles.row}>
-      {textScale <= 1.5 && <Icon glyph={icon} color={colors.text.secondary} />}
+      {textScale <= MAX_ICON_TEXT_SCALE && <Icon glyph={icon} color={colors.text.secondary} />}
       <View style={styles.text}>
         <AppText variant="caption" tone="secondary">
           {label}

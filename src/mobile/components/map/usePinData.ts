@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { FeatureCollection } from 'geojson';
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { LocalEvent } from '../../database/events';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { type EventPredicate, matchAnyEvent } from '../../services/eventQuery/eventFilter';
 import type { MapController } from '../../services/map/mapController';
 import {
   type AggregationWindow,
@@ -22,8 +22,6 @@ const NO_PINS: PinData = {
   matchCount: 0,
 };
 
-const matchEveryEvent = (): boolean => true;
-
 /** A renderer reloads a source whenever the identity of its data changes. */
 function reuseIfEqual(previous: FeatureCollection, next: FeatureCollection): FeatureCollection {
   const isEqual =
@@ -37,7 +35,7 @@ function reuseIfEqual(previous: FeatureCollection, next: FeatureCollection): Fea
 /** Builds the pins outside of rendering, and only while the screen is focused. */
 export function usePinData(
   controller: MapController,
-  matchesFilter: (event: LocalEvent) => boolean = matchEveryEvent,
+  matchesFilter: EventPredicate = matchAnyEvent,
   focusedEventId: string | null = null,
 ): PinData {
   const { clock } = useRuntime().adapters;

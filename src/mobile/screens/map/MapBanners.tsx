@@ -12,6 +12,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { useIsFixStale } from '../../components/map/useIsFixStale';
 import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { loadNewEventSetup } from '../../services/records/formSetup';
@@ -116,7 +117,7 @@ function OfflineMapOffer(): ReactNode {
     stores.offlineMaps,
     state => state.isLoaded && state.regions.length === 0,
   );
-  const isOnline = useStore(useWorkspace().sync.status, state => state.isOnline);
+  const isOnline = useIsOnline();
   const answerOffer = useAsyncAction((isAccepted: boolean) => {
     if (isAccepted) navigation.navigate('OfflineMaps');
     return preferences.updatePreferences({ hasSeenOfflineMapOffer: true });

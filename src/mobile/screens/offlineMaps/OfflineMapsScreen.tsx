@@ -14,12 +14,13 @@ import { ListRow } from '../../components/ListRow';
 import { MapUnavailableState } from '../../components/map/MapCanvas';
 import { Screen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAccount } from '../../hooks/useSession';
 import { containsBounds } from '../../services/map/tileRegions';
 import { ObstacleBanner } from './ObstacleBanner';
 import { TileRegionCard } from './TileRegionCard';
-import { useDownloadPlan, useIsOnline } from './useDownloadPlan';
+import { useDownloadPlan } from './useDownloadPlan';
 
 function BodyRegionDownload({ name, bounds }: { name: string; bounds: Bounds }): ReactNode {
   const { t } = useTranslation();

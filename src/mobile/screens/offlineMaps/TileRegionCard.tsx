@@ -15,10 +15,11 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { TileRegion } from '../../services/map/tileRegions';
 import { SPACING, useTheme } from '../../theme/theme';
-import { formatExtent, formatSize, useIsOnline } from './useDownloadPlan';
+import { formatExtent, formatSize } from './useDownloadPlan';
 
 export function TileRegionCard({ region }: { region: TileRegion }): ReactNode {
   const { t } = useTranslation();

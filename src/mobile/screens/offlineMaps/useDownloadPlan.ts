@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useWorkspace } from '../../hooks/useWorkspace';
 import type { Formatter } from '../../services/formatter';
 import { findQuotaViolation, getQuotaUsage, measureBounds } from '../../services/map/tileRegions';
 
@@ -27,10 +27,6 @@ export function formatExtent(bounds: Bounds, { formatDistance }: Formatter): str
 /** Keeps the number and its unit on one line. */
 export function formatSize(sizeBytes: number, { formatBytes }: Formatter): string {
   return formatBytes(sizeBytes).replace(' ', '\u00a0');
-}
-
-export function useIsOnline(): boolean {
-  return useStore(useWorkspace().sync.status, state => state.isOnline);
 }
 
 export function useDownloadPlan(bounds: Bounds): DownloadPlan {

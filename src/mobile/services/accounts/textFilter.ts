@@ -1,3 +1,4 @@
+import { compareStrings } from '@reliefmark/domain';
 import { normalizeSearchText } from '../search/normalizeText';
 
 /**
@@ -11,7 +12,7 @@ export function createTextFilter<Item>(
 ): (query: string) => Item[] {
   const entries = items
     .map(item => ({ item, text: normalizeSearchText(getText(item)) }))
-    .sort((first, second) => Number(first.text > second.text) - Number(first.text < second.text));
+    .sort((first, second) => compareStrings(first.text, second.text));
   return query => {
     const terms = normalizeSearchText(query).split(/\s+/);
     return entries

@@ -10,7 +10,7 @@ describe.each(['light', 'dark'] as const)('the %s overlay styles', colorScheme =
   /** The icons that a feature of the clustered source gets, from left to right. */
   function listIcons(properties: object): string[] {
     const feature = { type: 1, properties };
-    const evaluate = (value: unknown) =>
+    const evaluateExpression = (value: unknown) =>
       expression.createExpression(value).value.evaluate({ zoom: 15 }, feature);
     return OVERLAY_STYLES[colorScheme].clustered.layers
       .filter(
@@ -18,8 +18,8 @@ describe.each(['light', 'dark'] as const)('the %s overlay styles', colorScheme =
           type === 'symbol' && featureFilter(filter).filter({ zoom: 15 }, feature),
       )
       .map(({ layout }) => ({
-        name: evaluate(layout!['icon-image']),
-        x: evaluate(layout!['icon-offset'])[0],
+        name: evaluateExpression(layout!['icon-image']),
+        x: evaluateExpression(layout!['icon-offset'])[0],
       }))
       .sort((first, second) => first.x - second.x)
       .map(icon => icon.name);

@@ -5,8 +5,8 @@ import { createPointFeature } from './shapes';
 import { createPadding } from './viewport';
 
 const ORIGIN = { lat: 0, lng: 0 };
-/** One point at zoom 15. */
-const POINT_DEGREES = 360 / 2 ** 24;
+/** At zoom 15. */
+const DEGREES_PER_POINT = 360 / 2 ** 24;
 
 function buildEvent(id: string, offsetX: number): PinEvent {
   return {
@@ -15,7 +15,7 @@ function buildEvent(id: string, offsetX: number): PinEvent {
     status: 'open',
     syncState: 'synced',
     lat: 0,
-    lng: offsetX * POINT_DEGREES,
+    lng: offsetX * DEGREES_PER_POINT,
   };
 }
 
@@ -43,7 +43,7 @@ describe('resolvePinPress', () => {
     [2, 15, { kind: 'select', eventIds: ['a', 'b'] }],
     [5, 19, { kind: 'select', eventIds: ['a', 'b'] }],
   ])('resolves a cluster of width %i at zoom %i', (width, zoom, expected) => {
-    const bounds = { west: 0, south: 0, east: width * POINT_DEGREES, north: 0 };
+    const bounds = { west: 0, south: 0, east: width * DEGREES_PER_POINT, north: 0 };
     const events = [buildEvent('a', 0), buildEvent('b', width), buildEvent('outside', 200)];
     expect(resolvePress([createPointFeature(ORIGIN, bounds)], events, zoom)).toMatchObject(
       expected,

@@ -32,15 +32,15 @@ describe.each(['UTC', 'America/New_York', 'Asia/Kathmandu'])('in time zone %s', 
     const index = createIndexWith(EVENTS);
     const { totals, unattendedEvents } = createSummaryView(index, period, FILTER_CONTEXT)();
     const events = EVENTS.filter(isInPeriod);
-    const listWhere = (field, value) => events.filter(event => event[field] === value);
+    const listEventsWith = (field, value) => events.filter(event => event[field] === value);
 
     for (const type of EVENT_TYPES)
-      expect(totals.byType[type]).toBe(listWhere('type', type).length);
+      expect(totals.byType[type]).toBe(listEventsWith('type', type).length);
     for (const level of SEVERITY_LEVELS) {
-      expect(totals.bySeverity[level]).toBe(listWhere('severity', level).length);
+      expect(totals.bySeverity[level]).toBe(listEventsWith('severity', level).length);
     }
     for (const status of EVENT_STATUSES) {
-      const matches = listWhere('status', status);
+      const matches = listEventsWith('status', status);
       expect(totals.byStatus[status]).toBe(matches.length);
       expect(totals.homelessByStatus[status]).toBe(
         matches.reduce((sum, event) => sum + event.homelessCount, 0),
