@@ -3,8 +3,8 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 export type { Logger };
 
 /**
- * Keeps an error's type, codes, row identity and stack frames. The message is dropped because SQL and SMTP
- * errors quote query parameters and recipient addresses.
+ * Keeps an error's type, codes, row identity and stack frames. The message is dropped because
+ * SQL and SMTP errors quote query parameters and recipient addresses.
  */
 function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };

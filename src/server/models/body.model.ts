@@ -1,4 +1,4 @@
-import { type Body, type BodyStatus, type Language, toTimestamp } from '@reliefmark/domain';
+import { type Body, type Language, toTimestamp } from '@reliefmark/domain';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import { bodies } from './accounts.tables';
 import type { Storage } from './storage';
@@ -98,11 +98,7 @@ export async function isUnapprovedContact(storage: Storage, email: string): Prom
 }
 
 /** Newest first. */
-export async function listBodies(storage: Storage, status?: BodyStatus): Promise<StoredBody[]> {
-  const rows = await storage.executor
-    .select()
-    .from(bodies)
-    .where(status && eq(bodies.status, status))
-    .orderBy(desc(bodies.createdAt));
+export async function listBodies(storage: Storage): Promise<StoredBody[]> {
+  const rows = await storage.executor.select().from(bodies).orderBy(desc(bodies.createdAt));
   return rows.map(row => decodeBody(storage, row));
 }

@@ -87,7 +87,7 @@ export function createSignInCodeService({
         await mail.sendMail({ to: user.email, language, template: 'signInCode', values: { code } });
       } catch (error) {
         logger.error({ error }, 'sign-in code delivery failed');
-        // Unless it was guessed at, an undelivered code neither counts nor supersedes another.
+        // An undelivered code with no failed attempt is not rate-limited and supersedes no other.
         await storage.runTransaction(async transaction => {
           await lockUser(transaction, user.id);
           const issuedCode = (await listSignInCodes(transaction, user.id)).find(
@@ -108,10 +108,10 @@ export function createSignInCodeService({
 
         const isMatch = activeCode.codeHash === hashCode(user, code);
         const failedAttemptCount = activeCode.failedAttemptCount + (isMatch ? 0 : 1);
-        const isSpent = isMatch || failedAttemptCount >= MAX_FAILED_ATTEMPTS;
+        const isInvalidated = isMatch || failedAttemptCount >= MAX_FAILED_ATTEMPTS;
         await updateSignInCode(transaction, activeCode.id, {
           failedAttemptCount,
-          codeHash: isSpent ? null : activeCode.codeHash,
+          codeHash: isInvalidated ? null : activeCode.codeHash,
         });
         return isMatch;
       });

@@ -131,7 +131,7 @@ export function createTeamService(context: ServiceContext): TeamService {
           throw new ApiError('last_body_admin', 'a body must keep one active body_admin');
         }
         if (!user.active) {
-          // A lost phone holds both, and must stay cut off after a reactivation.
+          // A lost phone's session and passkey must stay invalid after a reactivation.
           await revokeUserSessions(transaction, user.id, getTime());
           await deleteUserPasskeys(transaction, user.id);
         }
