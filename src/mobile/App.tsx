@@ -14,13 +14,27 @@ import type { Runtime } from './services/runtime';
 import { createAppStores, createWorkspaceStores } from './stores/appStores';
 import { createTheme, ThemeContext } from './theme/theme';
 
+/**
+ * Returns a function that adds stores to their owner, creating them once. Android mounts the app
+ * again when it recreates the activity, while the runtime and a map download live on.
+ */
+function memoizeStores<Owner extends object, Stores>(
+  createStores: (owner: Owner) => Stores,
+): (owner: Owner) => Owner & { stores: Stores } {
+  const valueByOwner = new WeakMap<Owner, Owner & { stores: Stores }>();
+  return owner => {
+    if (!valueByOwner.has(owner))
+      valueByOwner.set(owner, { ...owner, stores: createStores(owner) });
+    return valueByOwner.get(owner)!;
+  };
+}
+
+const getRuntimeValue = memoizeStores(createAppStores);
+const getWorkspaceValue = memoizeStores(createWorkspaceStores);
+
 function SessionScope(): ReactNode {
   const state = useStore(useRuntime().sessions.state);
-  const workspace = state.phase === 'member' ? state.workspace : null;
-  const workspaceValue = useMemo(
-    () => workspace && { ...workspace, stores: createWorkspaceStores(workspace) },
-    [workspace],
-  );
+  const workspaceValue = state.phase === 'member' ? getWorkspaceValue(state.workspace) : null;
   return (
     <SessionContext value={'session' in state ? state.session : null}>
       <WorkspaceContext value={workspaceValue}>
@@ -33,7 +47,6 @@ function SessionScope(): ReactNode {
 }
 
 export function App({ runtime }: { runtime: Runtime }): ReactNode {
-  const runtimeValue = useMemo(() => ({ ...runtime, stores: createAppStores(runtime) }), [runtime]);
   const preferences = useStore(runtime.preferences.values);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preferences.theme === 'system' ? systemScheme : preferences.theme;
@@ -44,7 +57,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
   );
 
   return (
-    <RuntimeContext value={runtimeValue}>
+    <RuntimeContext value={getRuntimeValue(runtime)}>
       <I18nextProvider i18n={runtime.i18n}>
         <ThemeContext value={theme}>
           <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.page }]}>
