@@ -175,7 +175,7 @@ test('a stale or poor fix gives no distance to a pin, and a stale one is explain
   const page = await openDevice({ session: team.responder, controls: { fixAgeMs: 1_200_000 } });
   await expect(page.getByText('The grey dot is your last known position.')).toBeVisible();
 
-  const distance = page.getByText('110 m N', { exact: true });
+  const distance = page.getByText('111 m N', { exact: true });
   await tapPin(page, event.entityId);
   await expect(getButton(page, 'View details')).toBeVisible();
   await expect(distance).toBeHidden();

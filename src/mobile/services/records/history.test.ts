@@ -39,7 +39,7 @@ describe('buildHistory', () => {
     ],
     [
       { lat: 0.001, lng: 30, locationSource: 'manual' },
-      'Pin moved 110 m, from 0.00000, 30.00000 to 0.00100, 30.00000',
+      'Pin moved 111 m, from 0.00000, 30.00000 to 0.00100, 30.00000',
     ],
   ])('describes the update %j', (payload, expected) => {
     expect(describeEntries(listEntries(buildUpdateRow(1, payload)))).toEqual([expected]);
