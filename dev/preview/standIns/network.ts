@@ -1,3 +1,4 @@
+import { gzipSync, strToU8 } from 'fflate';
 import type { NetworkMonitor, NetworkState } from '../../../src/mobile/platform/adapters';
 import { createEmitter } from '../../../src/mobile/platform/emitter';
 import {
@@ -50,7 +51,8 @@ export function createNetworkMonitor(controls: DeviceControlStore): NetworkMonit
 
 /** The production transport, behind the airplane switch and the simulated server failures. */
 export function createControlledTransport(controls: DeviceControlStore): HttpTransport {
-  const transport = createAxiosTransport();
+  // axios sends the whole buffer behind a typed array, so the view is copied to its own.
+  const transport = createAxiosTransport(text => gzipSync(strToU8(text)).slice().buffer);
 
   /** Resolves when `serverFailure` is no longer `no_response`, and rejects when `signal` aborts. */
   function waitForServer(signal: AbortSignal): Promise<void> {

@@ -29,19 +29,22 @@ async function exchangeBody(transport, headers) {
 }
 
 test('compresses in both directions, reports progress and resolves for an error status', async () => {
-  const { onProgress, receivedBytes, response } = await exchangeBody(createAxiosTransport(), {
-    'Content-Encoding': 'gzip',
-  });
+  const { onProgress, receivedBytes, response } = await exchangeBody(
+    createAxiosTransport(gzipSync),
+    {
+      'Content-Encoding': 'gzip',
+    },
+  );
   expect(gunzipSync(receivedBytes).toString()).toBe(BODY);
   expect(response).toEqual({ status: 429, retryAfter: '7', body: BODY });
   expect(onProgress).toHaveBeenCalled();
 });
 
 test.each([
-  ['without Content-Encoding', createAxiosTransport(), {}],
+  ['without Content-Encoding', createAxiosTransport(gzipSync), {}],
   [
     'when the platform compresses',
-    createAxiosTransport(undefined, text => text),
+    createAxiosTransport(text => text),
     { 'Content-Encoding': 'gzip' },
   ],
 ])('passes the body on unchanged %s', async (_name, transport, headers) => {

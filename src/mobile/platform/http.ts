@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { gzipSync, strToU8 } from 'fflate';
 
 export type HttpMethod = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 
@@ -26,18 +25,13 @@ export interface HttpTransport {
   sendRequest(request: HttpRequest): Promise<HttpResponse>;
 }
 
-function gzipText(text: string): ArrayBuffer {
-  // axios sends the whole buffer behind a typed array, so the view is copied to its own.
-  return gzipSync(strToU8(text), { mtime: 0 }).slice().buffer;
-}
-
 /**
  * React Native compresses a string body natively when it has `Content-Encoding: gzip`, and Android
  * removes that header from a binary body. There `compressBody` must return its argument.
  */
 export function createAxiosTransport(
+  compressBody: (text: string) => string | ArrayBuffer,
   client = axios.create(),
-  compressBody: (text: string) => string | ArrayBuffer = gzipText,
 ): HttpTransport {
   return {
     async sendRequest({ body, onProgress, ...request }) {

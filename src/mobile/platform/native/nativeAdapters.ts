@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios from 'axios';
 import type { NativeAppConfig } from '../../config/appConfig';
 import type { PlatformAdapters } from '../adapters';
 import { createAxiosTransport } from '../http';
@@ -33,7 +32,7 @@ export function createNativeAdapters(config: NativeAppConfig): PlatformAdapters 
     geolocation: createGeolocationClient(),
     haptics: createHaptics(),
     // React Native itself compresses a text body that has `Content-Encoding: gzip`.
-    http: createAxiosTransport(axios.create(), text => text),
+    http: createAxiosTransport(text => text),
     ids: createRandomIdGenerator(),
     network: createNetInfoMonitor(appState),
     notifier: createNotifeeNotifier(),
