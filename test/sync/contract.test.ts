@@ -1,11 +1,11 @@
 import { MAX_PUSH_ITEMS, type Session } from '@reliefmark/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { createAxiosTransport } from '../../src/mobile/platform/http';
 import { createSystemClock } from '../../src/mobile/platform/system';
 import { createApiClient } from '../../src/mobile/services/apiClient';
 import { createMemoryServer } from '../fakes/memoryServer';
 import { createTestDevice } from '../fakes/testDevice';
 import { buildAction, buildCreate, buildDelete, buildUpdate } from '../support/changeBuilders';
+import { createGzipTransport } from '../support/gzipTransport';
 import { startTestServer } from '../support/testServer';
 import { buildLog } from './syncFixture';
 
@@ -36,7 +36,7 @@ async function startRealBackend() {
   const { token } = await server.signInPlatformAdmin();
   return {
     ...server,
-    connection: { http: createAxiosTransport(), serverUrl: server.url },
+    connection: { http: createGzipTransport(), serverUrl: server.url },
     suspendBody: (bodyId: string) =>
       server.sendRequest('POST', `/admin/bodies/${bodyId}/suspend`, { token }),
   };
