@@ -26,8 +26,11 @@ export interface PushRequest {
 
 /** Equivalent to the pull that would follow the push, without downloading the batch again. */
 export interface PushReceipt {
-  /** `serverUpdatedAt` of `items[i]`, or null when this push did not append that item. */
-  stamps: (string | null)[];
+  /**
+   * Whether this push appended `items[i]`. The appended items' `serverUpdatedAt` values are
+   * consecutive milliseconds that end at `cursor.since`.
+   */
+  appended: boolean[];
   cursor: SyncCursor | null;
   membershipVersion: number;
 }

@@ -70,10 +70,11 @@ export function createMemoryLog(clock: Clock, random: SeededRandom) {
         ),
       });
 
-      const stamps: (string | null)[] = items.map(() => null);
+      const appendedFlags = items.map(() => false);
       const firstStampMs = Math.max(clock.getTime(), head ? Date.parse(head.since) + 1 : 0);
       const appended = accepted.map(({ index, change }, offset) => {
-        const serverUpdatedAt = (stamps[index] = toTimestamp(firstStampMs + offset));
+        appendedFlags[index] = true;
+        const serverUpdatedAt = toTimestamp(firstStampMs + offset);
         return {
           change: { ...change, authorId: user.id, serverUpdatedAt },
           checkpoint: random.createUuid(),
@@ -87,7 +88,11 @@ export function createMemoryLog(clock: Clock, random: SeededRandom) {
         cursor !== undefined &&
         cursor?.since === head?.since &&
         cursor?.checkpoint === head?.checkpoint;
-      const receipt = { stamps, cursor: toCursor(entries.at(-1)), membershipVersion };
+      const receipt = {
+        appended: appendedFlags,
+        cursor: toCursor(entries.at(-1)),
+        membershipVersion,
+      };
       return wasAtHead ? { results, receipt } : { results };
     },
 

@@ -180,13 +180,22 @@ describe.each([
     }
   });
 
+  test("a batch's stamps are consecutive milliseconds that end at the receipt's cursor", async () => {
+    const { receipt } = await pushItems(responder, buildLog(3), null);
+    const { changes } = await pullPage(responder);
+    const lastStampMs = Date.parse(receipt.cursor.since);
+    expect(changes.map(change => Date.parse(change.serverUpdatedAt) - lastStampMs)).toEqual([
+      -2, -1, 0,
+    ]);
+  });
+
   test('a receipt equals the pull that it replaces, and is given only at the log head', async () => {
     const [first, second, third] = buildLog(3);
     const { cursor } = (await pushItems(responder, [first], null)).receipt;
     const { receipt } = await pushItems(responder, [first, {}, second], cursor);
     const page = await pullPage(responder, cursor);
     expect(receipt).toEqual({
-      stamps: [null, null, page.changes[0].serverUpdatedAt],
+      appended: [false, false, true],
       cursor: page.cursor,
       membershipVersion: page.membershipVersion,
     });

@@ -81,7 +81,7 @@ export function createPushService({
     items: ParsedPushItem[],
   ): Promise<
     Pick<PushOutcome, 'results'> &
-      Pick<PushReceipt, 'stamps'> & { previousHead: LogHead; head: LogHead }
+      Pick<PushReceipt, 'appended'> & { previousHead: LogHead; head: LogHead }
   > {
     const previousHead = await lockLogHead(transaction, body.id);
     const storedChangeIds = await findStoredChangeIds(
@@ -105,12 +105,12 @@ export function createPushService({
       ),
     });
 
-    const stamps: PushReceipt['stamps'] = items.map(() => null);
+    const appended = items.map(() => false);
     const firstStampMs = Math.max(getTime(), previousHead.serverUpdatedAt + 1);
     const checkpoints = randomBytes(CHECKPOINT_BYTES * accepted.length);
     const entries = accepted.map(({ index, change }, offset): LogEntry => {
       const serverUpdatedAt = toTimestamp(firstStampMs + offset);
-      stamps[index] = serverUpdatedAt;
+      appended[index] = true;
       return {
         sequence: previousHead.sequence + offset + 1,
         serverUpdatedAt: firstStampMs + offset,
@@ -122,7 +122,7 @@ export function createPushService({
         change: { ...change, authorId: user.id, serverUpdatedAt },
       };
     });
-    if (entries.length === 0) return { results, stamps, previousHead, head: previousHead };
+    if (entries.length === 0) return { results, appended, previousHead, head: previousHead };
 
     const { change, ...lastPosition } = entries.at(-1)!;
     const head = { ...previousHead, ...lastPosition };
@@ -134,7 +134,7 @@ export function createPushService({
       entries.map(entry => entry.change),
     );
     await updateLogHead(transaction, head);
-    return { results, stamps, previousHead, head };
+    return { results, appended, previousHead, head };
   }
 
   async function commitBatch(
@@ -143,7 +143,7 @@ export function createPushService({
     cursor?: SyncCursor | null,
   ): Promise<PushOutcome> {
     try {
-      const { results, stamps, previousHead, head } = await storage.runTransaction(transaction =>
+      const { results, appended, previousHead, head } = await storage.runTransaction(transaction =>
         writeBatch(transaction, session, items),
       );
       const previousCursor = toCursor(previousHead);
@@ -156,7 +156,7 @@ export function createPushService({
       if (!wasAtHead) return { results };
       return {
         results,
-        receipt: { stamps, cursor: toCursor(head), membershipVersion: head.membershipVersion },
+        receipt: { appended, cursor: toCursor(head), membershipVersion: head.membershipVersion },
       };
     } catch (error) {
       if (!isRowDataError(error) && !(error instanceof DecryptionError)) throw error;

@@ -5,6 +5,7 @@ import {
   MAX_PUSH_ITEMS,
   type PushRequest,
   type PushResponse,
+  toTimestamp,
 } from '@reliefmark/domain';
 import type { StoredChange } from '../../database/changes';
 import { readMetadata, writeMetadata } from '../../database/metadata';
@@ -75,16 +76,18 @@ export function createPushStep({
   ): Promise<PushOutcome> {
     const clockSample = serverClock.recordServerTime(serverTime);
     const progress = await database.write(async transaction => {
-      const hasNoStamp = (_: unknown, index: number): boolean => !receipt?.stamps[index];
+      const needsResult = (_: unknown, index: number): boolean => !receipt?.appended[index];
       await writeMetadata(transaction, { clockSample });
-      await storePushResults(transaction, batch.filter(hasNoStamp), results.filter(hasNoStamp));
+      await storePushResults(transaction, batch.filter(needsResult), results.filter(needsResult));
       await resetPendingAttempts(transaction);
       if (!receipt) return null;
 
-      const changes = batch.flatMap(({ change }, index) => {
-        const serverUpdatedAt = receipt.stamps[index];
-        return serverUpdatedAt ? [{ ...change, serverUpdatedAt }] : [];
-      });
+      const changes = batch
+        .filter((_, index) => receipt.appended[index])
+        .map(({ change }, index, { length }) => ({
+          ...change,
+          serverUpdatedAt: toTimestamp(Date.parse(receipt.cursor!.since) - (length - 1 - index)),
+        }));
       const page = { changes, cursor: receipt.cursor, hasMore: false, serverTime };
       const { requeuedCount } = await storeLogPage(transaction, page, userId);
       return {
