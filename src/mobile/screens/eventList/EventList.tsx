@@ -23,7 +23,7 @@ const PAGE_SIZE = 200;
 /** Rows outside the window are drawn only once the user scrolls, and not for each keystroke. */
 const DRAW_DISTANCE = { atTop: 0, scrolled: 250 };
 /** Each batch costs a layout pass, and the default batch has two rows. */
-const DRAW_OPTIONS = { initialDrawBatchSize: 10 };
+const DRAW_OPTIONS = { initialDrawBatchSize: 7 };
 /** `useScrollAnchor` takes its place. */
 const CONTENT_ANCHORING = { disabled: true };
 
