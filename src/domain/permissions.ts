@@ -7,6 +7,10 @@ export function isBodyAdmin(actor: Actor): boolean {
   return actor.role === 'body_admin';
 }
 
+export function isActiveAdmin(user: Actor & Pick<User, 'active'>): boolean {
+  return user.active && isBodyAdmin(user);
+}
+
 export function canDeleteEvent(actor: Actor, event: Pick<EventRecord, 'authorId'>): boolean {
   return isBodyAdmin(actor) || actor.id === event.authorId;
 }

@@ -3,6 +3,7 @@ import {
   ApiError,
   getEmailDomain,
   type Invitation,
+  isActiveAdmin,
   isBodyAdmin,
   matchesAllowedDomain,
   type Member,
@@ -41,10 +42,6 @@ export async function insertMember(
     throw new ApiError('email_in_use', 'email is already registered');
   }
   return insertUser(transaction, member, context.getTime());
-}
-
-function isActiveAdmin(user: User): boolean {
-  return user.active && isBodyAdmin(user);
 }
 
 /**

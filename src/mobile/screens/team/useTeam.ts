@@ -1,10 +1,10 @@
-import type { Member } from '@reliefmark/domain';
+import { isActiveAdmin, type Member } from '@reliefmark/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { getMemberStatus, isActiveAdmin } from '../../services/accounts/team';
+import { getMemberStatus } from '../../services/accounts/team';
 import { createTextFilter } from '../../services/accounts/textFilter';
 
 const MEMBER_FILTERS = ['active', 'invited', 'deactivated', 'admins'] as const;

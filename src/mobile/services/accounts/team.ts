@@ -1,4 +1,4 @@
-import { isBodyAdmin, type Member, type MemberUpdate, type User } from '@reliefmark/domain';
+import { isActiveAdmin, type Member, type MemberUpdate, type User } from '@reliefmark/domain';
 import type { ActiveSession } from '../activeSession';
 import type { Workspace } from '../workspace';
 
@@ -8,10 +8,6 @@ export type MemberStatus = 'active' | 'invited' | 'deactivated';
 export function getMemberStatus({ active, lastContactAt }: Member): MemberStatus {
   if (!active) return 'deactivated';
   return lastContactAt ? 'active' : 'invited';
-}
-
-export function isActiveAdmin(member: Member): boolean {
-  return member.active && isBodyAdmin(member);
 }
 
 export function isLastActiveAdmin(member: Member, members: readonly Member[]): boolean {
